@@ -55,6 +55,15 @@ export interface Run {
 
 export type SyncState = 'synced' | 'unsynced';
 
+/** One reading of the reference clock. */
+export interface ReferenceReading {
+  /** Epoch ms, rounded to an integer. */
+  referenceAt: number;
+  syncState: SyncState;
+  /** Null if the clock is unsynced. */
+  syncUncertaintySec: number | null;
+}
+
 /** The fields of a measurement that rates are computed from. */
 export interface MeasurementPoint {
   /** The reference time at the tap, in epoch ms. */

@@ -1,5 +1,5 @@
 export interface Lifecycle {
-  isForeground(): boolean;
+  isForeground: () => boolean;
   /** Calls `listener` when `isForeground()` may have changed. Returns the unsubscribe function. */
-  subscribe(listener: () => void): () => void;
+  subscribe: (listener: () => void) => () => void;
 }
