@@ -1,0 +1,44 @@
+import type { ReferenceTime } from './computeReferenceTime';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/timeUnits';
+
+const STALE_SYNC_AGE_MS = 6 * MS_PER_HOUR;
+const DISPLAY_RESOLUTION_MS = 10;
+
+export interface SyncDescription {
+  text: string;
+  /** Null unless the latest finished sync failed. */
+  failureText: string | null;
+  level: 'synced' | 'stale' | 'unsynced';
+}
+
+export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean): SyncDescription {
+  if (reference.syncState === 'unsynced') {
+    return {
+      text: 'Unsynced – device clock',
+      failureText: hasFailed ? "Couldn't reach time server – using device clock" : null,
+      level: 'unsynced',
+    };
+  }
+  const age = formatAge(reference.syncAgeMs);
+  const uncertaintySec = roundUncertaintyMs(reference.uncertaintyMs) / MS_PER_SECOND;
+  return {
+    text: `Synced ±${uncertaintySec.toFixed(2)} s, ${age}`,
+    failureText: hasFailed ? `Couldn't reach time server – using the sync from ${age}` : null,
+    level: reference.syncAgeMs > STALE_SYNC_AGE_MS ? 'stale' : 'synced',
+  };
+}
+
+/** Returns the uncertainty as it is displayed: rounded up, so that it remains a bound. */
+export function roundUncertaintyMs(uncertaintyMs: number): number {
+  return Math.ceil(uncertaintyMs / DISPLAY_RESOLUTION_MS) * DISPLAY_RESOLUTION_MS;
+}
+
+function formatAge(ageMs: number): string {
+  if (ageMs < MS_PER_MINUTE) {
+    return 'just now';
+  }
+  if (ageMs < MS_PER_HOUR) {
+    return `${Math.floor(ageMs / MS_PER_MINUTE)} min ago`;
+  }
+  return `${Math.floor(ageMs / MS_PER_HOUR)} h ago`;
+}
