@@ -1,9 +1,10 @@
 <resources>
-
-    <!-- Base application theme. -->
+    <!-- The launch screen is windowBackground. From Android 12 on, the system adds the app icon. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:statusBarColor">@color/background</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
     </style>
-
 </resources>
