@@ -10,5 +10,5 @@ export const NTP_SERVERS: readonly NtpServer[] = [
   { host: 'time.cloudflare.com', port: NTP_PORT },
   { host: 'time.google.com', port: NTP_PORT },
   { host: 'time.aws.com', port: NTP_PORT },
-  { host: 'ntp.time.nl', port: NTP_PORT },
+  { host: 'ntp.netnod.se', port: NTP_PORT },
 ];
