@@ -92,19 +92,19 @@ export interface RunHistory<Point extends MeasurementPoint = Measurement> {
   measurements: readonly Point[];
 }
 
-/** A watch with all its runs, oldest first. Edits return a new history and share unchanged rows. */
-export interface WatchHistory {
+/** A watch with its runs, oldest first. Edits return a new history and share unchanged rows. */
+export interface WatchHistory<Point extends MeasurementPoint = Measurement> {
   watch: Watch;
-  runs: readonly RunHistory[];
+  runs: readonly RunHistory<Point>[];
 }
 
-/** The part of a watch's history that the Watches list and Compare need. */
-export interface WatchOverview {
-  watch: Watch;
-  /** The open run. */
-  currentRun: RunHistory<MeasurementPoint> | null;
-  /** The newest ended run. */
-  lastRun: RunHistory<MeasurementPoint> | null;
+/** What the Watches list and Compare need of a history. It can omit all but the newest two runs. */
+export type WatchOverview = WatchHistory<MeasurementPoint>;
+
+export interface HistoryChange {
+  /** Null for a new watch. */
+  before: WatchHistory | null;
+  after: WatchHistory;
 }
 
 export interface ClockSync {

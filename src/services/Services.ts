@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { BackButton } from './BackButton';
 import type { ColorSchemeSource } from './ColorSchemeSource';
 import type { Database } from './Database';
 import type { Files } from './Files';
@@ -14,6 +15,7 @@ import type { NtpServer, TimeSource } from './TimeSource';
 
 /** Every device capability that the app uses. An entry point builds it and passes it to `App`. */
 export interface Services {
+  backButton: BackButton;
   colorScheme: ColorSchemeSource;
   database: Database;
   files: Files;

@@ -1,0 +1,5 @@
+import type { IsoDateTime } from './types';
+
+export function formatIsoDateTime(epochMs: number): IsoDateTime {
+  return new Date(epochMs).toISOString();
+}

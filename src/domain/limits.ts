@@ -1,0 +1,11 @@
+/** Applies to a watch's name, maker, model and movement, and to a run's label. */
+export const MAX_NAME_LENGTH = 60;
+
+/** Applies to a watch's notes and to a measurement's note. */
+export const MAX_NOTE_LENGTH = 500;
+
+/** The largest absolute offset that a measurement can have. */
+export const MAX_OFFSET_SEC = 3600;
+
+/** The largest absolute value of a threshold or a tolerance limit. */
+export const MAX_RATE_LIMIT_SEC_PER_DAY = 120;
