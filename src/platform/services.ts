@@ -1,0 +1,28 @@
+import { colorScheme } from './colorScheme';
+import { database } from './database';
+import { files } from './files';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { lifecycle } from './lifecycle';
+import { locale } from './locale';
+import { NTP_SERVERS } from './ntpServers';
+import { random } from './random';
+import { reminders } from './reminders';
+import { TimePicker } from './TimePicker';
+import { timeSource } from './timeSource';
+import type { Services } from '../services/Services';
+
+export const services: Services = {
+  colorScheme,
+  database,
+  files,
+  haptics,
+  keepAwake,
+  lifecycle,
+  locale,
+  ntpServers: NTP_SERVERS,
+  random,
+  reminders,
+  TimePicker,
+  timeSource,
+};
