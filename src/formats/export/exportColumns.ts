@@ -1,0 +1,31 @@
+/** The header of the export. What a person reads in a spreadsheet comes first. */
+export const EXPORT_COLUMNS = [
+  'watchName',
+  'referenceAt',
+  'watchTime',
+  'offsetSec',
+  'position',
+  'note',
+  'syncState',
+  'syncUncertaintySec',
+  'measurementCreatedAt',
+  'runLabel',
+  'runStartedAt',
+  'runEndedAt',
+  'watchUtcOffsetMinutes',
+  'deviceUtcOffsetMinutes',
+  'maker',
+  'model',
+  'movement',
+  'watchNotes',
+  'toleranceMinSecPerDay',
+  'toleranceMaxSecPerDay',
+  'archived',
+  'watchCreatedAt',
+  'watchUpdatedAt',
+  'watchId',
+  'runId',
+  'measurementId',
+] as const;
+
+export type ExportColumn = (typeof EXPORT_COLUMNS)[number];
