@@ -3,6 +3,7 @@ import { assign, fromCallback, setup } from 'xstate';
 import { computeReferenceTime, type KnownSync, type ReferenceTime } from './computeReferenceTime';
 import { createClockSync } from './createClockSync';
 import { isFromCurrentBoot } from './isFromCurrentBoot';
+import type { NtpServices } from './requestSample';
 import { runBurst } from './runBurst';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../domain/timeUnits';
 import type { ClockSync } from '../domain/types';
@@ -12,7 +13,7 @@ import type { ClockReadings } from '../services/TimeSource';
 const AUTO_SYNC_AGE_MS = 10 * MS_PER_MINUTE;
 const MIN_AUTO_BURST_INTERVAL_MS = 64 * MS_PER_SECOND;
 
-type SyncServices = Pick<Services, 'ntpServers' | 'random' | 'timeSource'>;
+type SyncServices = NtpServices & Pick<Services, 'ntpServers' | 'timeSource'>;
 
 interface SyncInput {
   services: SyncServices;
@@ -26,7 +27,7 @@ interface SyncContext extends Omit<SyncInput, 'storedSync'> {
   lastSync: KnownSync | null;
   /** The running burst's selection so far. It is set only while `lastSync` is unusable. */
   provisionalSync: KnownSync | null;
-  /** Stays true during a retry, until a sync succeeds. */
+  /** Stays true during a retry, until its result or its provisional result is in use. */
   hasFailed: boolean;
   /** `elapsedSinceBootMs` at the start of the latest burst; -Infinity before the first. */
   burstStartedAtMs: number;
@@ -124,6 +125,7 @@ export const syncMachine = setup({
             guard: 'isLastSyncUnusable',
             actions: assign({
               provisionalSync: ({ event }) => ({ record: event.record, isFromCurrentBoot: true }),
+              hasFailed: false,
             }),
           },
         ],

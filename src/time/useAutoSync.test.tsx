@@ -1,0 +1,26 @@
+import { useAutoSync } from './useAutoSync';
+import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
+import { createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { MS_PER_MINUTE } from '../domain/timeUnits';
+
+beforeEach(installFakeTimersWithUdp);
+
+test.each([
+  { autoSync: true, ageMinutes: 11, requestCount: 4 },
+  { autoSync: true, ageMinutes: 9, requestCount: 0 },
+  { autoSync: false, ageMinutes: 11, requestCount: 0 },
+])(
+  'a screen that opens $ageMinutes min after launch sends $requestCount requests (autoSync: $autoSync)',
+  async ({ autoSync, ageMinutes, requestCount }) => {
+    const { clock, responder, launchApp } = await createTestDevice({ autoSync });
+    const { rerenderAsync: setVisible } = await launchApp(useAutoSync, false);
+    await finishBurst();
+    const launchRequestCount = responder.requests.length;
+    clock.advanceBy(ageMinutes * MS_PER_MINUTE);
+
+    await setVisible(true);
+    await finishBurst();
+
+    expect(responder.requests.length - launchRequestCount).toBe(requestCount);
+  },
+);
