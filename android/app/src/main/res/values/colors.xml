@@ -1,5 +1,5 @@
 <resources>
-    <!-- The light theme's tokens, as in src/ui. -->
+    <!-- The light theme's tokens, as in src/ui/theme.ts. -->
     <color name="background">#F5F4F0</color>
     <color name="accent">#1F4FB8</color>
 
