@@ -5,7 +5,7 @@ import { escapeText } from './textEscaping';
 import { formatIsoDateTime } from '../../domain/formatIsoDateTime';
 import type { Measurement, Run, Watch, WatchHistory } from '../../domain/types';
 
-type ExportCell = string | number | boolean | null | undefined;
+type ExportCell = string | number | null | undefined;
 type ExportCells = Partial<Record<ExportColumn, ExportCell>>;
 
 const LINE_END = '\r\n';
@@ -39,7 +39,8 @@ function encodeWatch(watch: Watch): ExportCells {
     watchNotes: escapeText(watch.notes),
     toleranceMinSecPerDay: watch.tolerance?.minSecPerDay,
     toleranceMaxSecPerDay: watch.tolerance?.maxSecPerDay,
-    archived: watch.archived,
+    // A spreadsheet would translate true and false into its user's language.
+    archived: Number(watch.archived),
     watchCreatedAt: watch.createdAt,
     watchUpdatedAt: watch.updatedAt,
   };

@@ -1,0 +1,45 @@
+import { readExport } from './export/readExport';
+import type {
+  FileContents,
+  ImportContext,
+  ImportOptions,
+  ParsedFile,
+  RowNotice,
+} from './importTypes';
+import { readSpreadsheet } from './spreadsheet/readSpreadsheet';
+import { readWatchCheck } from './watchCheck/readWatchCheck';
+
+/** Returns the histories in `file`, and what the user must be told or asked about it. */
+export function readFileContents(
+  file: ParsedFile,
+  options: ImportOptions,
+  context: ImportContext,
+): FileContents {
+  const contents = readFormat(file, options, context);
+  return { ...contents, notices: arrangeNotices(contents.notices) };
+}
+
+function readFormat(
+  file: ParsedFile,
+  options: ImportOptions,
+  context: ImportContext,
+): FileContents {
+  switch (file.format) {
+    case 'export':
+      return readExport(file.table, options, context);
+    case 'spreadsheet':
+      return readSpreadsheet(file.table, options, context);
+    case 'watchCheck':
+      return readWatchCheck(file.records, context);
+  }
+}
+
+/** Sorts by line, and omits the changes to a row that is left out anyway. */
+function arrangeNotices(notices: readonly RowNotice[]): RowNotice[] {
+  const skippedLineNumbers = new Set(
+    notices.filter(({ kind }) => kind === 'skipped').map(({ lineNumber }) => lineNumber),
+  );
+  return notices
+    .filter(({ kind, lineNumber }) => kind === 'skipped' || !skippedLineNumbers.has(lineNumber))
+    .sort((left, right) => left.lineNumber - right.lineNumber);
+}

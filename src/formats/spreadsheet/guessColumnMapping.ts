@@ -1,0 +1,42 @@
+import { type ColumnField, type ColumnMapping, listMatchingColumns } from './columnMapping';
+import { isDateCell, parseTimeCell } from '../cells/parseDateTime';
+import type { Table } from '../table/parseTable';
+import { listSampleCells } from '../table/tableColumns';
+
+/** Matches columns by header. The cells decide where a header is vague ("Watch") or unknown. */
+export function guessColumnMapping(table: Table): ColumnMapping {
+  const columns: ColumnMapping = {};
+  const allIndexes = [...table.headers.keys()];
+  const samples = allIndexes.map(index => listSampleCells(table, index));
+
+  const isUnmapped = (index: number): boolean => !Object.values(columns).includes(index);
+  const hasDates = (index: number): boolean => samples[index].some(isDateCell);
+  const hasTimes = (index: number): boolean => samples[index].some(isClockTime);
+  const hasSeconds = (index: number): boolean =>
+    samples[index].some(cell => parseTimeCell(cell)?.hasSeconds);
+  const listCandidates = (field: ColumnField): number[] =>
+    listMatchingColumns(table.headers, field).filter(isUnmapped);
+
+  columns.watch = listCandidates('watch').find(index => !hasTimes(index));
+  for (const field of ['offset', 'watchTime', 'position', 'reset', 'note'] as const) {
+    columns[field] = listCandidates(field).at(0);
+  }
+  columns.date =
+    [...listCandidates('date'), ...listCandidates('time')].find(hasDates) ??
+    listCandidates('date').at(0) ??
+    allIndexes.filter(isUnmapped).find(hasDates);
+  columns.time = listCandidates('time').find(index => samples[index].length > 0);
+  if (columns.date === undefined || !hasTimes(columns.date)) {
+    columns.time ??= allIndexes.filter(isUnmapped).find(hasTimes);
+  }
+
+  if (columns.offset !== undefined && columns.watchTime !== undefined) {
+    // A watch time leaves no doubt about the sign, so it wins unless it lacks seconds.
+    columns[hasSeconds(columns.watchTime) ? 'offset' : 'watchTime'] = undefined;
+  }
+  return columns;
+}
+
+function isClockTime(cell: string): boolean {
+  return cell.includes(':') && parseTimeCell(cell) !== null;
+}

@@ -1,0 +1,54 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/timeUnits';
+import { convertFromLocalTime } from '../../domain/timeZones';
+import { type DateOrder, parseDateTime, parseTimeCell } from '../cells/parseDateTime';
+import { parseUtcOffset, type TimeOfDay } from '../cells/parseTimeOfDay';
+import { foldText } from '../cells/textNormalization';
+import { describeUnreadableCell, type RowReporter } from '../createRowReporter';
+import type { ImportContext } from '../importTypes';
+import { findDateProblem } from '../rangeChecks';
+import { isFilled } from '../table/tableColumns';
+
+/** The time of a row that has only a date. It keeps that date in most other time zones. */
+const NOON_MS = 12 * MS_PER_HOUR;
+
+export interface ReferenceTime {
+  referenceAt: number;
+  /** Null if the row has only a date. */
+  time: TimeOfDay | null;
+}
+
+export interface DateFormat {
+  dateOrder: DateOrder;
+  /** The zone that the headers state. */
+  headerUtcOffsetMinutes: number | null;
+}
+
+/** Reads the zone in a header such as "Time (UTC)" or "Date, GMT+1". */
+export function findHeaderUtcOffset(header: string): number | null {
+  const zoneText = /(?:^|[^a-z])((?:utc|gmt)(?:[+-][\d:]+)?)/.exec(foldText(header))?.[1];
+  return zoneText === undefined ? null : parseUtcOffset(zoneText);
+}
+
+export function readReferenceTime(
+  cells: { date: string; time: string },
+  { dateOrder, headerUtcOffsetMinutes }: DateFormat,
+  { timeZone, now }: ImportContext,
+  { reportSkipped }: RowReporter,
+): ReferenceTime | null {
+  const date = parseDateTime(cells.date, dateOrder);
+  if (date === null) {
+    return reportSkipped(describeUnreadableCell('date', cells.date, '2026-03-13 08:00'));
+  }
+  const time = isFilled(cells.time) ? parseTimeCell(cells.time) : date.time;
+  if (time === null && isFilled(cells.time)) {
+    return reportSkipped(describeUnreadableCell('time', cells.time, '08:00:00'));
+  }
+  const localTimeMs = date.dateMs + (time?.sinceMidnightMs ?? NOON_MS);
+  const utcOffsetMinutes = time?.utcOffsetMinutes ?? headerUtcOffsetMinutes;
+  const referenceAt =
+    utcOffsetMinutes === null
+      ? Math.round(convertFromLocalTime(localTimeMs, timeZone))
+      : localTimeMs - utcOffsetMinutes * MS_PER_MINUTE;
+  const problem = findDateProblem(referenceAt, now);
+  return problem === null ? { referenceAt, time } : reportSkipped(problem);
+}
