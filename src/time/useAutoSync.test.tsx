@@ -24,3 +24,16 @@ test.each([
     expect(responder.requests.length - launchRequestCount).toBe(requestCount);
   },
 );
+
+test('a screen that becomes hidden starts no sync', async () => {
+  const { clock, responder, launchApp } = await createTestDevice();
+  const { rerenderAsync: setVisible } = await launchApp(useAutoSync, true);
+  await finishBurst();
+  const launchRequestCount = responder.requests.length;
+  clock.advanceBy(11 * MS_PER_MINUTE);
+
+  await setVisible(false);
+  await finishBurst();
+
+  expect(responder.requests).toHaveLength(launchRequestCount);
+});
