@@ -17,7 +17,7 @@ const nodeProject = {
   testEnvironment: 'node',
   transform: {
     '\\.ts$': ['ts-jest', { tsconfig: '<rootDir>/test/tsconfig.json' }],
-    '\\.js$': 'babel-jest',
+    '\\.m?js$': 'babel-jest',
   },
   transformIgnorePatterns,
 };
