@@ -4,6 +4,7 @@ import {
   indexExportColumns,
   REQUIRED_EXPORT_COLUMNS,
 } from './export/exportColumns';
+import { unwrapExportLines } from './export/unwrapExportLines';
 import type { ParsedFile, Refusal } from './importTypes';
 import { createRefusal, MAX_FILE_SIZE_BYTES, MAX_ROW_COUNT, REFUSALS } from './refusals';
 import { parseTable, type Table } from './table/parseTable';
@@ -17,6 +18,9 @@ const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
+
+/** These can have commas and dates in them, and so pass for a table. */
+const JSON_OR_MARKUP = /^\s*(?:[<{]|\[\s*[[{])/;
 
 /** Recognizes the format by content, whatever the file's name, and splits the file into rows. */
 export async function parseImportFile(pickedFile: PickedFile): Promise<ParseResult> {
@@ -33,13 +37,16 @@ export async function parseImportFile(pickedFile: PickedFile): Promise<ParseResu
   if (text.trim() === '') {
     return REFUSALS.empty;
   }
+  if (JSON_OR_MARKUP.test(text)) {
+    return REFUSALS.unknownFormat;
+  }
   if (isWatchCheckText(text)) {
     const records = parseWatchCheckRecords(text);
     return records.length > MAX_ROW_COUNT
       ? REFUSALS.tooManyRows
       : { status: 'parsed', file: { format: 'watchCheck', records } };
   }
-  const result = parseTable(text);
+  const result = parseTable(unwrapExportLines(text));
   return result.status === 'refused' ? result : classifyTable(result.table);
 }
 

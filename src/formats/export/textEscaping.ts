@@ -3,8 +3,9 @@ const ESCAPE_PREFIX = "'";
 const UNSAFE_TEXT_PATTERNS = [
   // A formula, or text that already starts with the prefix.
   /^[=+\-@']/,
-  // A number or a date, such as "007" or the movement "2824-2".
+  // A number or a date, such as "007", "March 2026" or the movement "2824-2".
   /^\d[\d\s.,:/%e+-]*$/,
+  /^(?=.*\d)[\d\s.-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d\s.,-]*$/,
   /^(true|false)$/,
   // White space that a spreadsheet may trim, and that can hide a formula.
   /^\s|\s$/,

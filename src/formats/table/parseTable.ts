@@ -50,7 +50,8 @@ export function parseTable(text: string): { status: 'parsed'; table: Table } | R
 /** Papa Parse takes a quotation mark as text unless it directly follows the delimiter. */
 function removePadding(text: string, { delimiter, headers }: TableLayout): string {
   const isPadded = headers.slice(1).some(header => header.startsWith(' '));
-  return isPadded ? text.replace(new RegExp(`([${delimiter}]) +"`, 'g'), '$1"') : text;
+  const quotedCellOrPaddedDelimiter = new RegExp(`("[^"]*")|([${delimiter}]) +`, 'g');
+  return isPadded ? text.replace(quotedCellOrPaddedDelimiter, '$1$2') : text;
 }
 
 function splitRows(

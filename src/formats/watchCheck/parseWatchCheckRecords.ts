@@ -16,7 +16,7 @@ export function isWatchCheckText(text: string): boolean {
 /** Nothing is quoted in this format: a line without a prefix continues the comment before it. */
 export function parseWatchCheckRecords(text: string): WatchCheckRecord[] {
   const records: WatchCheckRecord[] = [];
-  for (const [lineIndex, line] of text.split(/\r*\n|\r/).entries()) {
+  for (const [lineIndex, line] of text.split(/\r?\n|\r/).entries()) {
     const match = RECORD_PREFIX.exec(line);
     const lineNumber = lineIndex + 1;
     const previousRecord = records.at(-1);
