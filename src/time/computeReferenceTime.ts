@@ -1,7 +1,8 @@
-import { MS_PER_DAY } from '../domain/timeUnits';
+import { MS_PER_DAY, MS_PER_HOUR } from '../domain/timeUnits';
 import type { ClockSync } from '../domain/types';
 import type { ClockReadings } from '../services/TimeSource';
 
+const STALE_SYNC_AGE_MS = 6 * MS_PER_HOUR;
 const MAX_SYNC_AGE_MS = MS_PER_DAY;
 
 /** The assumed bound on the drift of the device's oscillator: PHI, 15 ppm (RFC 5905 §7.2). */
@@ -20,6 +21,8 @@ export interface KnownSync {
 export type ReferenceTime =
   | { syncState: 'synced'; time: number; syncAgeMs: number; uncertaintyMs: number }
   | { syncState: 'unsynced'; time: number };
+
+export type SyncLevel = 'synced' | 'stale' | 'unsynced';
 
 /** Returns the reference time at the instant of `clocks`. */
 export function computeReferenceTime(sync: KnownSync | null, clocks: ClockReadings): ReferenceTime {
@@ -40,6 +43,13 @@ export function computeReferenceTime(sync: KnownSync | null, clocks: ClockReadin
     syncAgeMs,
     uncertaintyMs: record.roundTripMs / 2 + FREQUENCY_TOLERANCE * syncAgeMs,
   };
+}
+
+export function getSyncLevel(reference: ReferenceTime): SyncLevel {
+  if (reference.syncState === 'unsynced') {
+    return 'unsynced';
+  }
+  return reference.syncAgeMs > STALE_SYNC_AGE_MS ? 'stale' : 'synced';
 }
 
 /** Applies the clock offset of a sync from an earlier boot, if it is recent and small. */

@@ -1,14 +1,13 @@
-import type { ReferenceTime } from './computeReferenceTime';
+import { getSyncLevel, type ReferenceTime, type SyncLevel } from './computeReferenceTime';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/timeUnits';
 
-const STALE_SYNC_AGE_MS = 6 * MS_PER_HOUR;
 const DISPLAY_RESOLUTION_MS = 10;
 
 export interface SyncDescription {
   text: string;
   /** Null unless the latest finished sync failed. */
   failureText: string | null;
-  level: 'synced' | 'stale' | 'unsynced';
+  level: SyncLevel;
 }
 
 export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean): SyncDescription {
@@ -24,7 +23,7 @@ export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean)
   return {
     text: `Synced ±${uncertaintySec.toFixed(2)} s, ${age}`,
     failureText: hasFailed ? `Couldn't reach time server – using the sync from ${age}` : null,
-    level: reference.syncAgeMs > STALE_SYNC_AGE_MS ? 'stale' : 'synced',
+    level: getSyncLevel(reference),
   };
 }
 

@@ -110,7 +110,17 @@ describe('the first valid reply', () => {
     expect(readReference()).toEqual({ syncState: 'unsynced', time: START_TIME - 3000 });
   });
 
-  test('does not replace a sync that is in use', async () => {
+  test('replaces a stale sync at once', async () => {
+    const { clock, readReference, syncFor } = await startMachine();
+    await syncFor(BURST_MS);
+    clock.sleepFor(23 * MS_PER_HOUR);
+
+    await syncFor(FIRST_REPLY_MS);
+
+    expect(readReference()).toMatchObject({ syncAgeMs: 0, uncertaintyMs: 25 });
+  });
+
+  test('does not replace a recent sync', async () => {
     const { serverClock, readReference, syncFor } = await startMachine();
     await syncFor(BURST_MS);
     serverClock.driftMs = 400;

@@ -1,6 +1,11 @@
 import { assign, fromCallback, setup } from 'xstate';
 
-import { computeReferenceTime, type KnownSync, type ReferenceTime } from './computeReferenceTime';
+import {
+  computeReferenceTime,
+  getSyncLevel,
+  type KnownSync,
+  type ReferenceTime,
+} from './computeReferenceTime';
 import { createClockSync } from './createClockSync';
 import { isFromCurrentBoot } from './isFromCurrentBoot';
 import type { NtpServices } from './requestSample';
@@ -25,7 +30,7 @@ interface SyncInput {
 interface SyncContext extends Omit<SyncInput, 'storedSync'> {
   /** The result of the latest successful sync. */
   lastSync: KnownSync | null;
-  /** The running burst's selection so far. It is set only while `lastSync` is unusable. */
+  /** The running burst's selection so far. Set only while `lastSync` is stale or unusable. */
   provisionalSync: KnownSync | null;
   /** Stays true during a retry, until its result or its provisional result is in use. */
   hasFailed: boolean;
@@ -91,8 +96,8 @@ export const syncMachine = setup({
       const isFresh = reference.syncState === 'synced' && reference.syncAgeMs <= AUTO_SYNC_AGE_MS;
       return !isFresh && getBurstAgeMs(context) >= MIN_AUTO_BURST_INTERVAL_MS;
     },
-    isLastSyncUnusable: ({ context: { lastSync, services } }) =>
-      computeReferenceTime(lastSync, services.timeSource.readClocks()).syncState === 'unsynced',
+    isStaleOrUnsynced: ({ context: { lastSync, services } }) =>
+      getSyncLevel(computeReferenceTime(lastSync, services.timeSource.readClocks())) !== 'synced',
     wasSuspended: ({ context }) => getBurstAgeMs(context) >= MIN_AUTO_BURST_INTERVAL_MS,
   },
 }).createMachine({
@@ -122,7 +127,7 @@ export const syncMachine = setup({
         burstProgressed: [
           RESTART_IF_SUSPENDED,
           {
-            guard: 'isLastSyncUnusable',
+            guard: 'isStaleOrUnsynced',
             actions: assign({
               provisionalSync: ({ event }) => ({ record: event.record, isFromCurrentBoot: true }),
               hasFailed: false,
