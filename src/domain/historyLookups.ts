@@ -4,7 +4,8 @@ import type { Measurement, MeasurementPoint, RunHistory, WatchHistory } from './
 export interface MeasurementLocation {
   measurement: Measurement;
   runHistory: RunHistory;
-  runIndex: number;
+  /** Undefined if `runHistory` is the watch's first run. */
+  previousRun: RunHistory | undefined;
   /** The index of `measurement` within its run. */
   measurementIndex: number;
 }
@@ -49,7 +50,7 @@ export function locateMeasurement(
     const measurementIndex = runHistory.measurements.findIndex(({ id }) => id === measurementId);
     if (measurementIndex !== -1) {
       const measurement = runHistory.measurements[measurementIndex];
-      return { measurement, runHistory, runIndex, measurementIndex };
+      return { measurement, runHistory, previousRun: runs[runIndex - 1], measurementIndex };
     }
   }
   return undefined;

@@ -1,7 +1,10 @@
 import type { RateEstimate } from './estimateRate';
+import type { Interval } from './intervals';
 import { roundToDecimals } from './roundToDecimals';
 import { HOURS_PER_DAY } from './timeUnits';
 import type { Tolerance } from './types';
+
+type DisplayedRate = Pick<RateEstimate, 'rateSecPerDay' | 'isApproximate'>;
 
 /** Stands for a value that cannot be computed. */
 export const NO_VALUE = '—';
@@ -31,12 +34,17 @@ export function formatRate(rateSecPerDay: number): string {
 }
 
 /** Returns the rate without its unit: "+4.2", or "≈ +4.2" if it is approximate. */
-export function formatEstimateValue({ rateSecPerDay, isApproximate }: RateEstimate): string {
+export function formatEstimateValue({ rateSecPerDay, isApproximate }: DisplayedRate): string {
   return `${isApproximate ? '≈ ' : ''}${formatSigned(rateSecPerDay, 1)}`;
 }
 
-export function formatEstimate(estimate: RateEstimate): string {
+export function formatEstimate(estimate: DisplayedRate): string {
   return `${formatEstimateValue(estimate)} s/d`;
+}
+
+export function formatIntervalRate({ start, end, rateSecPerDay }: Interval): string {
+  const isApproximate = start.syncState === 'unsynced' || end.syncState === 'unsynced';
+  return formatEstimate({ rateSecPerDay, isApproximate });
 }
 
 /** Returns what follows the rate's value: "± 1.1 s/d", or "s/d" if there is no ± yet. */

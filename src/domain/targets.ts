@@ -16,9 +16,9 @@ export function computeDefaultTarget(referenceAt: number, expectedOffsetSec: num
 export function computeMarkTarget(
   referenceAt: number,
   expectedOffsetSec: number,
-  missedTarget = -Infinity,
+  missedTarget: number | null,
 ): number {
   const expectedWatchTime = referenceAt + expectedOffsetSec * MS_PER_SECOND;
-  const earliestTarget = Math.max(expectedWatchTime, missedTarget) + MARK_PERIOD_MS;
+  const earliestTarget = Math.max(expectedWatchTime, missedTarget ?? -Infinity) + MARK_PERIOD_MS;
   return Math.ceil(earliestTarget / MARK_PERIOD_MS) * MARK_PERIOD_MS;
 }

@@ -1,3 +1,4 @@
+import { backButton } from './backButton';
 import { colorScheme } from './colorScheme';
 import { database } from './database';
 import { files } from './files';
@@ -13,6 +14,7 @@ import { timeSource } from './timeSource';
 import type { Services } from '../services/Services';
 
 export const services: Services = {
+  backButton,
   colorScheme,
   database,
   files,

@@ -1,7 +1,5 @@
 export interface DailyReminder {
-  /** The local time of each notification, in minutes after midnight. */
-  minuteOfDay: number;
-  /** The next occurrence of `minuteOfDay`, in epoch ms on the device's wall clock. */
+  /** In epoch ms on the device's wall clock. It repeats daily at the same local time. */
   firstTriggerAt: number;
   title: string;
   body: string;
