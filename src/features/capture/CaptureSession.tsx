@@ -1,0 +1,132 @@
+import { useMachine } from '@xstate/react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import type { BatchStep } from './batch/BatchStep';
+import { ReadyStep } from './batch/ReadyStep';
+import { CaptureHeader } from './CaptureHeader';
+import { captureMachine, type TargetBasis } from './captureMachine';
+import { ReplacementDialog } from './result/ReplacementDialog';
+import { ResultSheet } from './result/ResultSheet';
+import { TapButton } from './TapButton';
+import { TargetPanel } from './TargetPanel';
+import type { WatchZone } from './useWatchZone';
+import { findRetakenMeasurement, type MeasurementEntry } from '../../domain/addMeasurement';
+import { type OffsetPrediction, predictOffset } from '../../domain/predictOffset';
+import type { WatchHistory } from '../../domain/types';
+import { useAddMeasurement } from '../../queries/useAddMeasurement';
+import { useReferenceClock } from '../../time/useReferenceClock';
+import { NewRunDialog } from '../../ui/NewRunDialog';
+import { Screen } from '../../ui/Screen';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
+
+export interface CaptureSessionProps {
+  history: WatchHistory;
+  zone: WatchZone;
+  /** Undefined outside "Measure all". */
+  batchStep?: BatchStep;
+  onSaved: () => void;
+}
+
+/** Connects the capture machine to its views. */
+export function CaptureSession({
+  history,
+  zone,
+  batchStep,
+  onSaved,
+}: CaptureSessionProps): ReactNode {
+  const { watch } = history;
+  const clock = useReferenceClock();
+  const { mutateAsync: saveEntry } = useAddMeasurement(watch.id);
+
+  function predictOffsetAt(referenceAt: number): OffsetPrediction | null {
+    return zone.wasSetAgain ? null : predictOffset(history, referenceAt);
+  }
+
+  function readTargetBasis(): TargetBasis {
+    const referenceAt = clock.getTime();
+    return { referenceAt, expectedOffsetSec: predictOffsetAt(referenceAt)?.expectedOffsetSec ?? 0 };
+  }
+
+  const [initialBasis] = useState(() => (batchStep ? null : readTargetBasis()));
+  const [state, send] = useMachine(captureMachine, { input: { initialBasis, saveEntry } });
+  const { target, reading, hasSaveFailed } = state.context;
+  const isSaved = state.matches('saved');
+  const leaveGuard = useLeaveGuard(reading !== null && !isSaved, 'Discard this measurement?');
+
+  const notifySaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) {
+      notifySaved();
+    }
+  }, [isSaved]);
+
+  function requestMark(): void {
+    send({ type: 'markRequested', basis: readTargetBasis() });
+  }
+
+  function requestSave(entry: MeasurementEntry): void {
+    const isRetake =
+      !entry.shouldStartRun &&
+      findRetakenMeasurement(history, entry.reading.referenceAt) !== undefined;
+    send({ type: 'saveRequested', entry, isRetake });
+  }
+
+  function renderQuestion(): ReactNode {
+    const cancelQuestion = (): void => send({ type: 'questionCancelled' });
+    if (state.matches({ reviewing: 'confirmingReplacement' })) {
+      return (
+        <ReplacementDialog
+          onAnswer={shouldReplacePrevious =>
+            send({ type: 'replacementAnswered', shouldReplacePrevious })
+          }
+          onCancel={cancelQuestion}
+        />
+      );
+    }
+    if (state.matches({ reviewing: 'confirmingNewRun' })) {
+      return (
+        <NewRunDialog
+          watch={watch}
+          onConfirmed={() => send({ type: 'newRunConfirmed', referenceAt: clock.getTime() })}
+          onCancel={cancelQuestion}
+        />
+      );
+    }
+    return null;
+  }
+
+  if (target === null) {
+    return batchStep && <ReadyStep watch={watch} {...batchStep} onReady={requestMark} />;
+  }
+
+  const sheet = reading !== null && !state.matches('tapped') && (
+    <ResultSheet
+      history={history}
+      zone={zone}
+      target={target}
+      reading={reading}
+      prediction={predictOffsetAt(reading.referenceAt)}
+      hasSaveFailed={hasSaveFailed}
+      onSave={requestSave}
+      onDiscard={() => send({ type: 'discardRequested' })}
+      onNewRun={() => send({ type: 'newRunRequested' })}
+    />
+  );
+
+  return (
+    <Screen sheet={sheet} dialog={leaveGuard.dialog ?? renderQuestion()}>
+      <CaptureHeader watch={watch} batchStep={batchStep} />
+      <TargetPanel
+        target={target}
+        zone={zone}
+        onStep={stepMs => send({ type: 'targetStepped', stepMs })}
+        onUseMark={requestMark}
+      />
+      <TapButton
+        isArmed={state.matches('armed')}
+        onTapStart={tapReading => send({ type: 'tapStarted', reading: tapReading })}
+        onTapEnd={() => send({ type: 'tapEnded' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+/** One watch's turn in "Measure all". */
+export interface BatchStep {
+  watchIndex: number;
+  watchCount: number;
+  onSkip: () => void;
+}

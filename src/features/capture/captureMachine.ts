@@ -1,0 +1,162 @@
+import { assign, fromPromise, setup } from 'xstate';
+
+import type { MeasurementEntry } from '../../domain/addMeasurement';
+import { computeDefaultTarget, computeMarkTarget } from '../../domain/targets';
+import type { ReferenceReading } from '../../domain/types';
+
+/** What a target is proposed from. */
+export interface TargetBasis {
+  referenceAt: number;
+  expectedOffsetSec: number;
+}
+
+export interface CaptureInput {
+  /** Arms the default target at once. With null, the machine stays idle until a mark is requested. */
+  initialBasis: TargetBasis | null;
+  saveEntry: (entry: MeasurementEntry) => Promise<void>;
+}
+
+interface CaptureContext extends Pick<CaptureInput, 'saveEntry'> {
+  /** The watch time to tap at, in epoch ms. Null while idle. */
+  target: number | null;
+  hasUsedMark: boolean;
+  /** Null until the tap. */
+  reading: ReferenceReading | null;
+  /** Null until Save is pressed. */
+  entry: MeasurementEntry | null;
+  hasSaveFailed: boolean;
+}
+
+type CaptureEvent =
+  | { type: 'markRequested'; basis: TargetBasis }
+  | { type: 'targetStepped'; stepMs: number }
+  | { type: 'tapStarted'; reading: ReferenceReading }
+  | { type: 'tapEnded' }
+  | { type: 'saveRequested'; entry: MeasurementEntry; isRetake: boolean }
+  | { type: 'replacementAnswered'; shouldReplacePrevious: boolean }
+  | { type: 'newRunRequested' }
+  | { type: 'newRunConfirmed'; referenceAt: number }
+  | { type: 'questionCancelled' }
+  | { type: 'discardRequested' };
+
+export const captureMachine = setup({
+  types: { input: {} as CaptureInput, context: {} as CaptureContext, events: {} as CaptureEvent },
+  actors: {
+    saveMeasurement: fromPromise<void, CaptureContext>(({ input: { entry, saveEntry } }) => {
+      if (entry === null) {
+        throw new Error('Expected context.entry to be set before the saving state');
+      }
+      return saveEntry(entry);
+    }),
+  },
+}).createMachine({
+  id: 'capture',
+  context: ({ input: { initialBasis, saveEntry } }) => ({
+    saveEntry,
+    target:
+      initialBasis &&
+      computeDefaultTarget(initialBasis.referenceAt, initialBasis.expectedOffsetSec),
+    hasUsedMark: false,
+    reading: null,
+    entry: null,
+    hasSaveFailed: false,
+  }),
+  initial: 'idle',
+  states: {
+    idle: {
+      always: { guard: ({ context }) => context.target !== null, target: 'armed' },
+      on: {
+        markRequested: {
+          actions: assign(({ context, event }) => selectMark(context, event.basis)),
+        },
+      },
+    },
+    armed: {
+      on: {
+        markRequested: {
+          actions: assign(({ context, event }) => selectMark(context, event.basis)),
+        },
+        targetStepped: {
+          actions: assign({
+            target: ({ context: { target }, event }) =>
+              target === null ? null : target + event.stepMs,
+          }),
+        },
+        tapStarted: {
+          target: 'tapped',
+          actions: assign({ reading: ({ event }) => event.reading }),
+        },
+      },
+    },
+    // The finger is still down, so the result sheet does not open beneath it.
+    tapped: { on: { tapEnded: 'reviewing' } },
+    reviewing: {
+      initial: 'editing',
+      states: {
+        editing: {
+          on: {
+            saveRequested: [
+              {
+                guard: ({ event }) => event.isRetake,
+                target: 'confirmingReplacement',
+                actions: assign({ entry: ({ event }) => event.entry }),
+              },
+              { target: 'saving', actions: assign({ entry: ({ event }) => event.entry }) },
+            ],
+            newRunRequested: 'confirmingNewRun',
+            discardRequested: '#capture.discarded',
+          },
+        },
+        confirmingReplacement: {
+          on: {
+            replacementAnswered: {
+              target: 'saving',
+              actions: assign({
+                entry: ({ context: { entry }, event: { shouldReplacePrevious } }) =>
+                  entry && { ...entry, shouldReplacePrevious },
+              }),
+            },
+            questionCancelled: 'editing',
+          },
+        },
+        confirmingNewRun: {
+          on: {
+            newRunConfirmed: {
+              target: '#capture.discarded',
+              actions: assign({
+                target: ({ event }) => computeDefaultTarget(event.referenceAt, 0),
+                hasUsedMark: false,
+              }),
+            },
+            questionCancelled: 'editing',
+          },
+        },
+        // No event is handled here, so a second press on Save stores nothing.
+        saving: {
+          entry: assign({ hasSaveFailed: false }),
+          invoke: {
+            src: 'saveMeasurement',
+            input: ({ context }) => context,
+            onDone: '#capture.saved',
+            onError: { target: 'editing', actions: assign({ hasSaveFailed: true }) },
+          },
+        },
+      },
+    },
+    saved: { type: 'final' },
+    discarded: {
+      entry: assign({ reading: null, entry: null, hasSaveFailed: false }),
+      always: 'armed',
+    },
+  },
+});
+
+function selectMark(
+  { target, hasUsedMark }: CaptureContext,
+  { referenceAt, expectedOffsetSec }: TargetBasis,
+): Partial<CaptureContext> {
+  return {
+    target: computeMarkTarget(referenceAt, expectedOffsetSec, hasUsedMark ? target : null),
+    hasUsedMark: true,
+  };
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Dialog } from '../../../ui/Dialog';
+
+interface ReplacementDialogProps {
+  onAnswer: (shouldReplacePrevious: boolean) => void;
+  onCancel: () => void;
+}
+
+export function ReplacementDialog({ onAnswer, onCancel }: ReplacementDialogProps): ReactNode {
+  return (
+    <Dialog
+      title="Replace previous?"
+      message="You measured this watch less than a minute earlier."
+      actions={[
+        { title: 'Replace', onPress: () => onAnswer(true) },
+        { title: 'Keep both', variant: 'secondary', onPress: () => onAnswer(false) },
+      ]}
+      onCancel={onCancel}
+    />
+  );
+}
