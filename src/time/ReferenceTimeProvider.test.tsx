@@ -1,6 +1,7 @@
 import { useSyncStatus } from './useSyncStatus';
+import { advanceTimers, finishBurst } from '../../test/support/advanceTimers';
 import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
-import { advanceTimers, createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { createHookTestPhone } from '../../test/support/createHookTestPhone';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
 
 const useStatus = () => useSyncStatus(true);
@@ -8,7 +9,7 @@ const useStatus = () => useSyncStatus(true);
 beforeEach(installFakeTimersWithUdp);
 
 test('syncs on launch', async () => {
-  const { launchApp } = await createTestDevice();
+  const { launchApp } = await createHookTestPhone();
 
   const { result } = await launchApp(useStatus);
   await finishBurst();
@@ -17,7 +18,7 @@ test('syncs on launch', async () => {
 });
 
 test('sends nothing on launch with auto-sync off', async () => {
-  const { responder, launchApp } = await createTestDevice({ autoSync: false });
+  const { responder, launchApp } = await createHookTestPhone({ autoSync: false });
 
   await launchApp(useStatus);
   await finishBurst();
@@ -26,7 +27,7 @@ test('sends nothing on launch with auto-sync off', async () => {
 });
 
 test('syncs on return to the foreground after 11 minutes', async () => {
-  const { clock, launchApp, setForeground } = await createTestDevice();
+  const { clock, launchApp, setForeground } = await createHookTestPhone();
   const { result } = await launchApp(useStatus);
   await finishBurst();
   setForeground(false);
@@ -38,7 +39,7 @@ test('syncs on return to the foreground after 11 minutes', async () => {
 });
 
 test('keeps a sync in use if saving it fails', async () => {
-  const { database, launchApp } = await createTestDevice();
+  const { database, launchApp } = await createHookTestPhone();
   await database.execute('PRAGMA query_only = ON');
 
   const { result } = await launchApp(useStatus);
@@ -49,7 +50,7 @@ test('keeps a sync in use if saving it fails', async () => {
 });
 
 test('stops its burst when it unmounts', async () => {
-  const { responder, launchApp } = await createTestDevice();
+  const { responder, launchApp } = await createHookTestPhone();
   const { unmountAsync } = await launchApp(useStatus);
   await advanceTimers(500);
 

@@ -1,6 +1,7 @@
 import { useAutoSync } from './useAutoSync';
+import { finishBurst } from '../../test/support/advanceTimers';
 import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
-import { createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { createHookTestPhone } from '../../test/support/createHookTestPhone';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
 
 beforeEach(installFakeTimersWithUdp);
@@ -12,7 +13,7 @@ test.each([
 ])(
   'a screen that opens $ageMinutes min after launch sends $requestCount requests (autoSync: $autoSync)',
   async ({ autoSync, ageMinutes, requestCount }) => {
-    const { clock, responder, launchApp } = await createTestDevice({ autoSync });
+    const { clock, responder, launchApp } = await createHookTestPhone({ autoSync });
     const { rerenderAsync: setVisible } = await launchApp(useAutoSync, false);
     await finishBurst();
     const launchRequestCount = responder.requests.length;
@@ -26,7 +27,7 @@ test.each([
 );
 
 test('a screen that becomes hidden starts no sync', async () => {
-  const { clock, responder, launchApp } = await createTestDevice();
+  const { clock, responder, launchApp } = await createHookTestPhone();
   const { rerenderAsync: setVisible } = await launchApp(useAutoSync, true);
   await finishBurst();
   const launchRequestCount = responder.requests.length;

@@ -1,6 +1,7 @@
 import { useReferenceClock } from './useReferenceClock';
+import { finishBurst } from '../../test/support/advanceTimers';
 import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
-import { createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { createHookTestPhone } from '../../test/support/createHookTestPhone';
 import { START_TIME } from '../../test/support/factories';
 import { MS_PER_HOUR } from '../domain/timeUnits';
 
@@ -8,7 +9,7 @@ beforeEach(installFakeTimersWithUdp);
 
 /** Syncs at START_TIME, 5 h after the boot, and then loses the network. */
 async function syncAndGoOffline({ hasBootId = true } = {}) {
-  const device = await createTestDevice({ hasBootId });
+  const device = await createHookTestPhone({ hasBootId });
   let app = await device.launchApp(useReferenceClock);
   await finishBurst();
   device.responder.setMode('silent');
@@ -24,7 +25,7 @@ async function syncAndGoOffline({ hasBootId = true } = {}) {
 }
 
 test('returns the same object before and after a sync', async () => {
-  const device = await createTestDevice();
+  const device = await createHookTestPhone();
   const { result, rerenderAsync } = await device.launchApp(useReferenceClock);
   const clockBeforeSync = result.current;
 
@@ -35,7 +36,7 @@ test('returns the same object before and after a sync', async () => {
 });
 
 test('reads the device clock before the first sync', async () => {
-  const device = await createTestDevice({ autoSync: false });
+  const device = await createHookTestPhone({ autoSync: false });
 
   const { result } = await device.launchApp(useReferenceClock);
 

@@ -1,13 +1,14 @@
 import { useReferenceTick } from './useReferenceTick';
+import { advanceTimers, finishBurst } from '../../test/support/advanceTimers';
 import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
-import { advanceTimers, createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { createHookTestPhone } from '../../test/support/createHookTestPhone';
 import { START_TIME } from '../../test/support/factories';
 
 beforeEach(installFakeTimersWithUdp);
 
 /** Renders a one-second tick on a synced clock, 400 ms after START_TIME. */
 async function renderTick() {
-  const device = await createTestDevice();
+  const device = await createHookTestPhone();
   device.clock.advanceBy(400);
   const useTick = (isVisible: boolean) => useReferenceTick(1000, isVisible);
   const { result, rerenderAsync: setVisible } = await device.launchApp(useTick, false);
@@ -36,7 +37,7 @@ test("changes on the reference clock's own boundary", async () => {
 });
 
 test('follows a new sync before the next boundary', async () => {
-  const device = await createTestDevice();
+  const device = await createHookTestPhone();
   const { result } = await device.launchApp(() => useReferenceTick(1000, true));
 
   await advanceTimers(500);

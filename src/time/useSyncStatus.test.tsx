@@ -1,14 +1,15 @@
 import { act } from '@testing-library/react-native';
 
 import { useSyncStatus } from './useSyncStatus';
+import { advanceTimers, finishBurst } from '../../test/support/advanceTimers';
 import { installFakeTimersWithUdp } from '../../test/support/advanceTimersWithUdp';
-import { advanceTimers, createTestDevice, finishBurst } from '../../test/support/createTestDevice';
+import { createHookTestPhone } from '../../test/support/createHookTestPhone';
 import { MS_PER_HOUR } from '../domain/timeUnits';
 
 beforeEach(installFakeTimersWithUdp);
 
 async function renderStatus() {
-  const device = await createTestDevice({ autoSync: false });
+  const device = await createHookTestPhone({ autoSync: false });
   const { result } = await device.launchApp(() => useSyncStatus(true));
   return { ...device, result, startSync: () => act(() => result.current.startSync()) };
 }

@@ -1,8 +1,10 @@
 import type {
   Measurement,
+  Position,
   Run,
   RunHistory,
   Settings,
+  SyncState,
   Watch,
   WatchHistory,
 } from '../../src/domain/types';
@@ -118,4 +120,26 @@ export function createSettings(overrides: Partial<Settings> = {}): Settings {
 /** Returns the instant `dayCount` days after START_TIME. A negative count is in the past. */
 export function getDayTime(dayCount: number) {
   return START_TIME + Math.round(dayCount * 86_400_000);
+}
+
+/** Returns 10:15:00 on the day `dayCount` days after START_TIME: the default target at 10:13:42. */
+export function getDayTarget(dayCount: number) {
+  return getDayTime(dayCount) + 78_000;
+}
+
+/** A measurement's day relative to START_TIME, its offset and, optionally, its position. */
+type Reading = [dayCount: number, offsetSec: number, position?: Position];
+
+export function createReadings(...readings: Reading[]) {
+  return readings.map(([dayCount, offsetSec, position = 'onWrist']) => ({
+    referenceAt: getDayTime(dayCount),
+    offsetSec,
+    position,
+    syncState: 'synced' as SyncState,
+  }));
+}
+
+/** Returns a watch with one open run. */
+export function createSingleRunHistory(watchOverrides: Partial<Watch>, ...readings: Reading[]) {
+  return createHistory(watchOverrides, [{ measurements: createReadings(...readings) }]);
 }

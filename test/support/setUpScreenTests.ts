@@ -6,3 +6,14 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// Gives FlashList the size of a viewport, which no native view reports here.
+jest.requireActual('@shopify/flash-list/jestSetup');
+
+// wagmi-charts passes dependency arrays, for its web build, to hooks that ignore them on a phone.
+const printWarning = console.warn;
+console.warn = (...parts) => {
+  if (!String(parts[0]).includes('Dependencies should only be used on the web')) {
+    printWarning(...parts);
+  }
+};

@@ -1,0 +1,54 @@
+import type { Browser } from 'playwright-core';
+
+import { launchChromium } from './launchChromium';
+import { startPreview } from './startPreview';
+
+/** Metro builds the bundle at the first request, which takes minutes on a cold, busy machine. */
+const BUNDLE_TIMEOUT_MS = 600_000;
+
+let browser: Browser;
+let preview: Awaited<ReturnType<typeof startPreview>>;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  preview = await startPreview();
+});
+
+afterAll(async () => {
+  preview?.stopServer();
+  await browser?.close();
+});
+
+test(
+  'a watch is added, measured and found again after a reload, with no console error',
+  async () => {
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+    const pressButton = (name: string | RegExp) =>
+      page.getByRole('button', { name, exact: true }).click();
+
+    await page.goto(preview.url, { timeout: BUNDLE_TIMEOUT_MS });
+    await pressButton('Add watch');
+    await page.getByLabel('Name').fill('Diver 300');
+    await pressButton('Save');
+    await pressButton(/Diver 300/);
+    await pressButton('Measure');
+    await page.getByText(/Synced ±/).waitFor();
+    await pressButton('Use next 5-second mark');
+    await pressButton('Tap');
+    const offsetText = await page.getByRole('alert').innerText();
+    await page.getByLabel('Note').fill('After winding');
+    await pressButton('Save');
+    const measurementRow = page.getByRole('button', { name: /After winding/ });
+    await measurementRow.waitFor();
+    await page.reload();
+    await pressButton(/Diver 300/);
+
+    expect(offsetText).toMatch(/^[+−]?\d+\.\d\d s$/);
+    expect(await measurementRow.innerText()).toContain(offsetText);
+    expect(errors).toEqual([]);
+  },
+  BUNDLE_TIMEOUT_MS,
+);
