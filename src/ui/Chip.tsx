@@ -2,7 +2,7 @@ import { makeStyles, Chip as ThemedChip } from '@rneui/themed';
 import type { ReactNode } from 'react';
 
 import { Text } from './Text';
-import { MIN_TOUCH_SIZE, RADII } from './theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
 
 interface ChipProps {
   title: string;
@@ -17,7 +17,7 @@ export function Chip({ title, onPress, isSelected, accessibilityLabel }: ChipPro
   return (
     <ThemedChip
       type="outline"
-      radius={RADII.pill}
+      radius={RADII.chip}
       onPress={onPress}
       accessibilityRole={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
@@ -37,7 +37,7 @@ const useStyles = makeStyles(({ colors }) => ({
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -4,8 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { type Palette, TYPOGRAPHY } from './theme';
 
-/** Display text is already larger than body text at the system's largest size. */
-const MAX_DISPLAY_SCALE = 1.2;
+/** Large variants grow less with the system's text size, as the system's own titles do. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.1,
+  figure: 1.5,
+  title: 1.6,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -23,7 +27,7 @@ export function Text({
   const { colors } = useTheme().theme;
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[styles.text, TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
@@ -31,5 +35,5 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
 });

@@ -72,7 +72,7 @@ export const THEMES = {
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const RADII = { control: 14, card: 16, sheet: 28, pill: 999 } as const;
+export const RADII = { control: 14, card: 16, chip: 22, sheet: 28 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SplitRow } from '../../ui/SplitRow';
 
-const NUMBER_COLUMNS_WIDTH = 160;
+const NUMBER_COLUMNS_WIDTH = 146;
 
 interface TableColumnsProps {
   watch: ReactNode;
@@ -31,6 +31,6 @@ export function TableColumns({ watch, rate, count, days }: TableColumnsProps): R
 
 const styles = StyleSheet.create({
   numbers: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginLeft: 'auto' },
-  rateCell: { flex: 4, alignItems: 'flex-end' },
-  cell: { flex: 3, alignItems: 'flex-end' },
+  rateCell: { flex: 3, alignItems: 'flex-end' },
+  cell: { flex: 2, alignItems: 'flex-end' },
 });

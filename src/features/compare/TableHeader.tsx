@@ -1,11 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TableColumns } from './TableColumns';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme';
 
 interface TableHeaderProps {
   isClosestFirst: boolean;
@@ -33,8 +34,17 @@ export function TableHeader({ isClosestFirst, onToggleOrder }: TableHeaderProps)
 
 function ColumnTitle({ title }: { title: string }): ReactNode {
   return (
-    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.title}
+    >
       {title}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: SPACING.sm },
+});

@@ -11,7 +11,7 @@ import { RateText } from '../../ui/RateText';
 import { SplitRow } from '../../ui/SplitRow';
 import { Text } from '../../ui/Text';
 
-const BAR_AND_RATE_WIDTH = 200;
+const MIN_BAR_AND_RATE_WIDTH = 146;
 const RATE_WIDTH = 92;
 
 export function PositionRatesCard({
@@ -41,7 +41,9 @@ export function PositionRatesCard({
                 </>
               }
               trailing={
-                <View style={[styles.barAndRate, { width: BAR_AND_RATE_WIDTH * fontScale }]}>
+                <View
+                  style={[styles.barAndRate, { flexBasis: MIN_BAR_AND_RATE_WIDTH * fontScale }]}
+                >
                   <View style={styles.track}>
                     <View style={[styles.zeroLine, { left: `${zeroPercent}%` }]} />
                     <View
@@ -68,7 +70,7 @@ export function PositionRatesCard({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  barAndRate: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginLeft: 'auto' },
+  barAndRate: { flexDirection: 'row', alignItems: 'center', flexGrow: 3, flexShrink: 1 },
   track: { flex: 1, height: 24, justifyContent: 'center' },
   zeroLine: { position: 'absolute', width: 1, height: '100%', backgroundColor: colors.textMuted },
   bar: { height: 14, borderRadius: 3, backgroundColor: colors.accent },

@@ -47,9 +47,12 @@ export function PositionQuestion({
 
   return (
     <View style={styles.question}>
-      <Text variant="label">{NEXT_POSITION_QUESTION}</Text>
-      {previousPosition !== undefined && (
-        <Touchable onPress={() => setIsCorrecting(true)} style={styles.correction}>
+      {previousPosition === undefined ? (
+        <Text variant="label">{NEXT_POSITION_QUESTION}</Text>
+      ) : (
+        // The question is part of the touch target, since the line below it is too small alone.
+        <Touchable onPress={() => setIsCorrecting(true)}>
+          <Text variant="label">{NEXT_POSITION_QUESTION}</Text>
           <Text variant="caption" color="textMuted">
             Since last time: {POSITION_LABELS[previousPosition]} ·{' '}
             <Text variant="caption" color="accent" style={styles.link}>
@@ -69,7 +72,5 @@ export function PositionQuestion({
 
 const styles = StyleSheet.create({
   question: { gap: SPACING.sm },
-  // The touch target extends over the question, so that the line itself stays compact.
-  correction: { marginTop: -20, marginBottom: -SPACING.sm },
   link: { fontWeight: '600' },
 });
