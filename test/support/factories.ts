@@ -1,3 +1,4 @@
+import type { MeasurementEntry } from '../../src/domain/addMeasurement';
 import type {
   Measurement,
   Position,
@@ -142,4 +143,23 @@ export function createReadings(...readings: Reading[]) {
 /** Returns a watch with one open run. */
 export function createSingleRunHistory(watchOverrides: Partial<Watch>, ...readings: Reading[]) {
   return createHistory(watchOverrides, [{ measurements: createReadings(...readings) }]);
+}
+
+export function createEntry(
+  referenceAt: number,
+  offsetSec: number,
+  overrides: Partial<MeasurementEntry> = {},
+): MeasurementEntry {
+  return {
+    reading: { referenceAt, syncState: 'synced', syncUncertaintySec: 0.02 },
+    watchTime: referenceAt + offsetSec * 1000,
+    position: 'onWrist',
+    note: null,
+    watchUtcOffsetMinutes: 0,
+    deviceUtcOffsetMinutes: 0,
+    shouldStartRun: false,
+    shouldReplacePrevious: false,
+    positionCorrection: null,
+    ...overrides,
+  };
 }
