@@ -1,3 +1,5 @@
+import { groups, sort } from 'd3-array';
+
 import { readExport } from './export/readExport';
 import type {
   FileContents,
@@ -34,12 +36,10 @@ function readFormat(
   }
 }
 
-/** Sorts by line, and omits the changes to a row that is left out anyway. */
+/** Sorts by line. A row that is left out keeps only the first reason for that. */
 function arrangeNotices(notices: readonly RowNotice[]): RowNotice[] {
-  const skippedLineNumbers = new Set(
-    notices.filter(({ kind }) => kind === 'skipped').map(({ lineNumber }) => lineNumber),
+  const sortedNotices = sort(notices, ({ lineNumber }) => lineNumber);
+  return groups(sortedNotices, ({ lineNumber }) => lineNumber).flatMap(
+    ([, rowNotices]) => rowNotices.find(({ kind }) => kind === 'skipped') ?? rowNotices,
   );
-  return notices
-    .filter(({ kind, lineNumber }) => kind === 'skipped' || !skippedLineNumbers.has(lineNumber))
-    .sort((left, right) => left.lineNumber - right.lineNumber);
 }

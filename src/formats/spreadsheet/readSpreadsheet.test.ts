@@ -44,6 +44,12 @@ describe('runs', () => {
     expect(listRunOffsets(histories)).toEqual([[0, 20], [0]]);
   });
 
+  test('ignores a confirmation of a line that is no longer suspected', async () => {
+    const { histories } = await readContents(UNMARKED_RESET_TEXT, { resetLineNumbers: [3] });
+
+    expect(listRunOffsets(histories)).toEqual([[0, 20, 0]]);
+  });
+
   test('honours a reset mark on a row without an offset', async () => {
     const text = 'Date,Offset,Reset\n2026-03-13,9,\n2026-03-14,,x\n2026-03-15,2,';
 

@@ -1,8 +1,8 @@
-import { groups } from 'd3-array';
+import { groups, intersection } from 'd3-array';
 
 import { findUnmarkedResets } from './findUnmarkedResets';
 import { readSpreadsheetRows, type SpreadsheetRow } from './readSpreadsheetRows';
-import type { Watch } from '../../domain/types';
+import type { Watch, WatchHistory } from '../../domain/types';
 import { resolveDateOrder } from '../cells/resolveDateOrder';
 import { foldWatchName } from '../cells/textNormalization';
 import { createRowReporter } from '../createRowReporter';
@@ -37,16 +37,12 @@ export function readSpreadsheet(
   const confirmedLineNumbers = new Set(options.resetLineNumbers);
   const watches = groups(rows, row => foldWatchName(row.watchName)).map(([, watchRows]) => {
     const watch = createForeignWatch(watchRows[0].watchName, context);
-    const markedRuns = splitBefore(sortForeignRows(watchRows, notices), row => row.isReset)
-      .map(runRows => runRows.filter(hasOffset))
-      .filter(runRows => runRows.length > 0);
-    const runs = markedRuns.flatMap(runRows =>
-      splitBefore(runRows, row => confirmedLineNumbers.has(row.lineNumber)),
+    return divideIntoRuns(
+      watch,
+      sortForeignRows(watchRows, notices),
+      confirmedLineNumbers,
+      context,
     );
-    return {
-      history: createForeignHistory(watch, runs, context),
-      suspectedResets: markedRuns.flatMap(runRows => listSuspectedResets(watch, runRows, context)),
-    };
   });
   return {
     histories: watches.map(({ history }) => history).filter(({ runs }) => runs.length > 0),
@@ -77,6 +73,27 @@ function reportMissingTimes(rows: readonly SpreadsheetRow[], notices: RowNotice[
       createRowReporter(notices, lineNumber).reportChanged('The time is missing, so noon is used.');
     }
   }
+}
+
+/** Starts a run at each reset mark, and at each confirmed line that is still a suspected reset. */
+function divideIntoRuns(
+  watch: Watch,
+  sortedRows: readonly SpreadsheetRow[],
+  confirmedLineNumbers: ReadonlySet<number>,
+  context: ImportContext,
+): { history: WatchHistory; suspectedResets: SuspectedReset[] } {
+  const markedRuns = splitBefore(sortedRows, row => row.isReset)
+    .map(rows => rows.filter(hasOffset))
+    .filter(rows => rows.length > 0);
+  const suspectedResets = markedRuns.flatMap(rows => listSuspectedResets(watch, rows, context));
+  const resetLineNumbers = intersection(
+    suspectedResets.map(({ lineNumber }) => lineNumber),
+    confirmedLineNumbers,
+  );
+  const runs = markedRuns.flatMap(rows =>
+    splitBefore(rows, row => resetLineNumbers.has(row.lineNumber)),
+  );
+  return { history: createForeignHistory(watch, runs, context), suspectedResets };
 }
 
 function hasOffset(row: SpreadsheetRow): row is SpreadsheetRow & ForeignRow {
