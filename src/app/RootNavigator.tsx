@@ -6,6 +6,7 @@ import { WatchNavigator } from './WatchNavigator';
 import { MeasureAllScreen } from '../features/capture/batch/MeasureAllScreen';
 import { CaptureScreen } from '../features/capture/CaptureScreen';
 import { SetWatchScreen } from '../features/clock/SetWatchScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { ThresholdsScreen } from '../features/settings/ThresholdsScreen';
 import { ArchivedWatchesScreen } from '../features/watches/ArchivedWatchesScreen';
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="SetWatch" component={SetWatchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
         <Stack.Screen name="Capture" component={CaptureScreen} />
