@@ -124,6 +124,7 @@ export const syncMachine = setup({
       }),
       invoke: { src: 'burst', input: ({ context }) => context.services },
       on: {
+        autoSyncRequested: RESTART_IF_SUSPENDED,
         burstProgressed: [
           RESTART_IF_SUSPENDED,
           {
