@@ -109,6 +109,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
