@@ -24,6 +24,7 @@ export interface TestPhoneOptions {
   /** By default the wall clock is 3 s slow, so a result that ignores the sync is wrong. */
   clock?: TestClock;
   responderMode?: ResponderMode;
+  roundTripMs?: number;
   colorScheme?: ColorScheme;
   timeZone?: string;
   languageTag?: string;
@@ -39,6 +40,7 @@ export async function createTestPhone({
   database,
   clock = createTestClock({ wallClockErrorMs: -3000 }),
   responderMode,
+  roundTripMs,
   colorScheme = 'light',
   timeZone = 'UTC',
   languageTag = 'en-GB',
@@ -98,7 +100,7 @@ export async function createTestPhone({
       openSystemSettings: jest.fn(),
     },
     TimePicker: () => <View accessibilityLabel="Time picker" />,
-    timeSource: createTestTimeSource(clock),
+    timeSource: createTestTimeSource(clock, { roundTripMs }),
   } satisfies Services;
 
   return {

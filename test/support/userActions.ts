@@ -44,13 +44,15 @@ export async function tapAt({ clock }: TestPhone, time: number, handlerDelayMs =
   await pressButton('Tap');
 }
 
-/**
- * From Watch detail, opens capture 90 s before the whole minute `target`, which makes that the
- * default target, and taps as a watch that is `offsetSec` fast reaches it.
- */
-export async function tapWithOffset(phone: TestPhone, target: number, offsetSec: number) {
-  await resumeAt(phone, target - 90_000);
+/** From Watch detail, opens capture at a time at which the whole minute `target` is the default. */
+export async function openCaptureBefore(phone: TestPhone, target: number) {
+  await resumeAt(phone, target - 78_000);
   await pressButton('Measure');
+}
+
+/** From Watch detail, opens capture and taps as a watch that is `offsetSec` fast shows `target`. */
+export async function tapWithOffset(phone: TestPhone, target: number, offsetSec: number) {
+  await openCaptureBefore(phone, target);
   await tapAt(phone, target - offsetSec * 1000);
 }
 
