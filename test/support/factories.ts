@@ -15,7 +15,7 @@ export const START_TIME = Date.parse('2027-01-07T10:13:42.000Z');
 
 let idCount = 0;
 
-function createId(prefix: string) {
+export function createId(prefix = 'id') {
   idCount += 1;
   return `${prefix}-${idCount}`;
 }
