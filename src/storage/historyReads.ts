@@ -1,33 +1,48 @@
+import { group } from 'd3-array';
+
 import { decodeWatch, type WatchRow } from './watchRows';
 import { compareRuns } from '../domain/replaceRuns';
 import type {
   Measurement,
   MeasurementPoint,
   Run,
-  RunHistory,
   Watch,
   WatchHistory,
   WatchOverview,
 } from '../domain/types';
 import type { Database } from '../services/Database';
 
-/** The open run and the last ended one are always among the newest two. */
-const OVERVIEW_RUN_COUNT = 2;
+/**
+ * Selects each watch's last two runs in the order of `compareRuns`. The open run and the last ended
+ * one are always among them.
+ */
+const OVERVIEW_RUNS_SQL = `
+  SELECT runs.* FROM watches JOIN runs ON runs.id IN (
+    SELECT id FROM runs WHERE watchId = watches.id
+    ORDER BY endedAt IS NULL DESC, startedAt DESC, id DESC LIMIT 2
+  )`;
 
-const POINT_COLUMNS = 'referenceAt, offsetSec, position, syncState';
+const RUN_POINTS_SQL = `
+  SELECT referenceAt, offsetSec, position, syncState FROM measurements
+  WHERE runId = ? ORDER BY referenceAt, id`;
+
+/** One query for all runs: a watch can have thousands, and each query is a native call. */
+const WATCH_MEASUREMENTS_SQL = `
+  SELECT * FROM measurements
+  WHERE runId IN (SELECT id FROM runs WHERE watchId = ?) ORDER BY runId, referenceAt, id`;
 
 /** Returns every watch, archived ones too. */
 export async function readOverviews(database: Database): Promise<WatchOverview[]> {
   const watches = await readWatches(database);
-  return Promise.all(
-    watches.map(async watch => {
-      const runs = (await readRuns(database, watch.id)).slice(-OVERVIEW_RUN_COUNT);
-      return {
-        watch,
-        runs: await readMeasurements<MeasurementPoint>(database, runs, POINT_COLUMNS),
-      };
-    }),
+  const runs = await database.execute<Run>(OVERVIEW_RUNS_SQL);
+  const runHistories = await Promise.all(
+    runs.sort(compareRuns).map(async run => ({
+      run,
+      measurements: await database.execute<MeasurementPoint>(RUN_POINTS_SQL, [run.id]),
+    })),
   );
+  const runsByWatchId = group(runHistories, ({ run }) => run.watchId);
+  return watches.map(watch => ({ watch, runs: runsByWatchId.get(watch.id) ?? [] }));
 }
 
 export async function readHistory(database: Database, watchId: string): Promise<WatchHistory> {
@@ -35,10 +50,14 @@ export async function readHistory(database: Database, watchId: string): Promise<
   if (rows.length === 0) {
     throw new Error(`No watch has the ID ${watchId}`);
   }
-  const runs = await readRuns(database, watchId);
+  const runs = await database.execute<Run>('SELECT * FROM runs WHERE watchId = ?', [watchId]);
+  const measurements = await database.execute<Measurement>(WATCH_MEASUREMENTS_SQL, [watchId]);
+  const measurementsByRunId = group(measurements, ({ runId }) => runId);
   return {
     watch: decodeWatch(rows[0]),
-    runs: await readMeasurements<Measurement>(database, runs, '*'),
+    runs: runs
+      .sort(compareRuns)
+      .map(run => ({ run, measurements: measurementsByRunId.get(run.id) ?? [] })),
   };
 }
 
@@ -52,20 +71,4 @@ export async function readAllHistories(database: Database): Promise<WatchHistory
 async function readWatches(database: Database): Promise<Watch[]> {
   const rows = await database.execute<WatchRow>('SELECT * FROM watches ORDER BY rowid');
   return rows.map(decodeWatch);
-}
-
-async function readRuns(database: Database, watchId: string): Promise<Run[]> {
-  const runs = await database.execute<Run>('SELECT * FROM runs WHERE watchId = ?', [watchId]);
-  return runs.sort(compareRuns);
-}
-
-function readMeasurements<Point extends MeasurementPoint>(
-  database: Database,
-  runs: readonly Run[],
-  columns: typeof POINT_COLUMNS | '*',
-): Promise<RunHistory<Point>[]> {
-  const sql = `SELECT ${columns} FROM measurements WHERE runId = ? ORDER BY referenceAt, id`;
-  return Promise.all(
-    runs.map(async run => ({ run, measurements: await database.execute<Point>(sql, [run.id]) })),
-  );
 }

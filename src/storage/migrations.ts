@@ -44,7 +44,8 @@ const CREATE_TABLES: Migration = [
     createdAt TEXT NOT NULL,
     FOREIGN KEY (watchId, runId) REFERENCES runs (watchId, id) ON DELETE CASCADE
   ) STRICT`,
-  'CREATE INDEX measurements_by_run ON measurements (runId, referenceAt)',
+  // Has every column that the reads order by, so that they need no sort.
+  'CREATE INDEX measurements_by_run ON measurements (runId, referenceAt, id)',
   `CREATE TABLE clock_sync (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     offsetMs REAL NOT NULL,
