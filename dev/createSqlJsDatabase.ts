@@ -1,4 +1,4 @@
-import type { Database as SqlJsConnection, Statement } from 'sql.js';
+import type { Database as SqlJsConnection } from 'sql.js';
 
 import type { Database, SqlStatement, SqlValue } from '../src/services/Database';
 
@@ -31,20 +31,14 @@ function selectRows(connection: SqlJsConnection, { sql, parameters }: SqlStateme
   }
 }
 
+/** Compiles each statement anew, as nitro-sqlite does, so that benchmarks pay the phone's cost. */
 function runTransaction(connection: SqlJsConnection, statements: SqlStatement[]): void {
-  const preparedStatements = new Map<string, Statement>();
   connection.run('BEGIN');
   try {
-    for (const { sql, parameters } of statements) {
-      const preparedStatement = preparedStatements.get(sql) ?? connection.prepare(sql);
-      preparedStatements.set(sql, preparedStatement);
-      preparedStatement.run(parameters);
-    }
+    statements.forEach(({ sql, parameters = [] }) => connection.run(sql, parameters));
     connection.run('COMMIT');
   } catch (error) {
     connection.run('ROLLBACK');
     throw error;
-  } finally {
-    preparedStatements.forEach(preparedStatement => preparedStatement.free());
   }
 }

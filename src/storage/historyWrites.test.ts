@@ -24,6 +24,13 @@ test('a history reads back as it was written', async () => {
   expect(await readAllHistories(await createSeededDatabase([history]))).toEqual([history]);
 });
 
+test('a run with more values than one statement can bind reads back as it was written', async () => {
+  const measurements = Array.from({ length: 3001 }, (_, index) => ({ referenceAt: index }));
+  const history = createHistory({}, [{ measurements }]);
+
+  expect(await readAllHistories(await createSeededDatabase([history]))).toEqual([history]);
+});
+
 test('an edit writes no measurement that it left alone', async () => {
   const before = createSingleRunHistory({}, [0, 0], [1, 2]);
   const [unchanged, edited] = before.runs[0].measurements;

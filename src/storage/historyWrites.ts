@@ -72,7 +72,7 @@ function buildChangeStatements({ before, after }: HistoryChange): SqlStatement[]
     ...oldRuns.filter(run => !newRunIds.has(run.id)).map(runTable.buildDelete),
     // The open run is last, so at no point are two runs open.
     ...subtractRows(newRuns, oldRuns).map(runTable.buildUpsert),
-    ...subtractRows(newMeasurements, oldMeasurements).map(measurementTable.buildInsert),
+    ...measurementTable.buildInserts(subtractRows(newMeasurements, oldMeasurements)),
   ];
 }
 
