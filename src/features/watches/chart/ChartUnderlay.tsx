@@ -3,7 +3,7 @@ import { groups } from 'd3-array';
 import { line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { PLOT_MARGIN, VALUE_AXIS_WIDTH } from './chartLayout';
 import type { ChartPoint } from './createChartPoints';
@@ -34,6 +34,13 @@ export function ChartUnderlay({
   const segments = groups(points, point => point.segmentIndex).map(([, segment]) => segment);
   const dots =
     points.length <= MAX_DOT_COUNT ? points : segments.filter(({ length }) => length === 1).flat();
+  const dotRadius = dots.length <= MAX_DOT_COUNT ? 3.5 : 1.5;
+  // One path for all dots, since each Circle would be a native view.
+  const dotsPath = dots
+    .map(({ timestamp, value }) =>
+      createCirclePath(scaleTime(timestamp), scaleValue(value), dotRadius),
+    )
+    .join('');
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -58,16 +65,14 @@ export function ChartUnderlay({
             strokeLinecap="round"
           />
         )}
-        {dots.map(({ timestamp, value }, index) => (
-          <Circle
-            key={index}
-            cx={scaleTime(timestamp)}
-            cy={scaleValue(value)}
-            r={dots.length <= MAX_DOT_COUNT ? 3.5 : 1.5}
-            fill={colors.accent}
-          />
-        ))}
+        {dots.length > 0 && <Path d={dotsPath} fill={colors.accent} />}
       </G>
     </Svg>
   );
+}
+
+/** Joins two half circles, since SVG omits an arc that ends where it starts. */
+function createCirclePath(centerX: number, centerY: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
