@@ -14,6 +14,12 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
 );
 
+/** React Native ships hermesc for Linux as an x86-64 binary only. */
+const HERMESC_COMMAND =
+  process.platform === 'linux' && process.arch !== 'x64'
+    ? ['qemu-x86_64', HERMESC_PATH]
+    : [HERMESC_PATH];
+
 describe.each(['android', 'ios'])('the %s release bundle', platform => {
   let outputDirectory;
   let bundlePath;
@@ -38,9 +44,10 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
   test('compiles to Hermes bytecode', () => {
+    const [command, ...leadingArguments] = HERMESC_COMMAND;
     const { status, stderr } = spawnSync(
-      HERMESC_PATH,
-      ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath],
+      command,
+      [...leadingArguments, '-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath],
       { encoding: 'utf8' },
     );
 
