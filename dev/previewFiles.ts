@@ -5,6 +5,7 @@ export const previewFiles: Files = {
   pickFile,
   shareFile: downloadFile,
   shareText: text => downloadFile({ name: 'report.txt', mimeType: 'text/plain', text }),
+  deleteSharedFile: () => Promise.resolve(),
 };
 
 function pickFile(): Promise<PickedFile | null> {

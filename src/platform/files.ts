@@ -49,12 +49,10 @@ async function readDocument(uri: string): Promise<Uint8Array> {
   return fromBase64(await readFile(path, 'base64'));
 }
 
-/** Runs before a share, not after: on Android the receiving app reads the file after it resolves. */
-async function resetShareDirectory(): Promise<void> {
+async function deleteSharedFile(): Promise<void> {
   if (await exists(SHARE_DIRECTORY)) {
     await unlink(SHARE_DIRECTORY);
   }
-  await mkdir(SHARE_DIRECTORY);
 }
 
 export const files: Files = {
@@ -71,7 +69,9 @@ export const files: Files = {
   },
 
   async shareFile({ name, mimeType, text }) {
-    await resetShareDirectory();
+    // Before a share, not after: on Android the receiving app reads the file after it resolves.
+    await deleteSharedFile();
+    await mkdir(SHARE_DIRECTORY);
     await writeFile(`${SHARE_DIRECTORY}/${name}`, text, 'utf8');
     await Share.open({
       url: `file://${SHARE_DIRECTORY}/${encodeURIComponent(name)}`,
@@ -83,4 +83,6 @@ export const files: Files = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
+
+  deleteSharedFile,
 };

@@ -17,4 +17,6 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the copy that `shareFile` leaves for the receiving app. */
+  deleteSharedFile(): Promise<void>;
 }

@@ -74,6 +74,15 @@ describe('"Delete all data"', () => {
     expect(await readAllRows(phone.database)).toEqual(rowsBefore);
   });
 
+  test("deletes the app's copy of the last export", async () => {
+    const phone = await renderSettings();
+
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(phone.services.files.deleteSharedFile).toHaveBeenCalled();
+  });
+
   test('leaves an empty app', async () => {
     const phone = await renderSettings();
     await finishBurst();

@@ -73,6 +73,7 @@ export async function createTestPhone({
       pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),
       shareFile: jest.fn<Promise<void>, [TextFile]>().mockResolvedValue(),
       shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
+      deleteSharedFile: jest.fn(),
     },
     haptics: { playImpact: jest.fn() },
     keepAwake: {
