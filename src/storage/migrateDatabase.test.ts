@@ -40,3 +40,11 @@ test('rolls a failed migration back together with its version number', async () 
   ]);
   await expect(database.execute('SELECT * FROM straps')).rejects.toThrow('no such table');
 });
+
+test('keeps temporary data in memory, since Android may offer no directory for it', async () => {
+  const database = await createTestDatabase();
+
+  await migrateDatabase(database);
+
+  expect(await database.execute('PRAGMA temp_store')).toEqual([{ temp_store: 2 }]);
+});

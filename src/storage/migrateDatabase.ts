@@ -13,6 +13,9 @@ export async function migrateDatabase(
 ): Promise<MigrationResult> {
   // SQLite starts each connection with foreign keys off, and ignores this inside a transaction.
   await database.execute('PRAGMA foreign_keys = ON');
+  // A large statement's journal would spill to a temporary file. Up to Android 12, SQLite can find
+  // no directory for one, and the write fails with "disk I/O error".
+  await database.execute('PRAGMA temp_store = MEMORY');
 
   const [{ user_version: storedVersion }] = await database.execute<{ user_version: number }>(
     'PRAGMA user_version',
