@@ -6,13 +6,17 @@ import type { SqlStatement, SqlValue } from '../services/Database';
 export const SINGLE_ROW_ID = 1;
 
 /** nitro-sqlite compiles each statement of a batch, which takes longer than inserting a row. */
-const MAX_INSERT_ROW_COUNT = 100;
+const MAX_STATEMENT_ROW_COUNT = 100;
+
+type Row<Column extends string> = Record<Column | 'id', SqlValue>;
 
 export interface Table<Column extends string> {
   /** Fails if an ID exists. */
-  buildInserts: (rows: readonly Record<Column | 'id', SqlValue>[]) => SqlStatement[];
+  buildInserts: (rows: readonly Row<Column>[]) => SqlStatement[];
   /** Updates an existing row in place. `INSERT OR REPLACE` would cascade to its children. */
-  buildUpsert: (row: Record<Column | 'id', SqlValue>) => SqlStatement;
+  buildUpsert: (row: Row<Column>) => SqlStatement;
+  /** Upserts `rows` in their order. */
+  buildUpserts: (rows: readonly Row<Column>[]) => SqlStatement[];
   buildDelete: (row: { id: string }) => SqlStatement;
 }
 
@@ -24,18 +28,26 @@ export function defineTable<Column extends string>(
   const columns = ['id' as const, ...valueColumns];
   const rowSql = `(${columns.map(() => '?').join(', ')})`;
   const assignments = valueColumns.map(column => `${column} = excluded.${column}`);
-  const insertSql = `INSERT INTO ${name} (${columns.join(', ')}) VALUES`;
-  const upsertSql = `${insertSql} ${rowSql} ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
-  const deleteSql = `DELETE FROM ${name} WHERE id = ?`;
+  const upsertClause = `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
+
+  function buildInsert(rows: readonly Row<Column>[], conflictClause = ''): SqlStatement {
+    const valuesSql = rows.map(() => rowSql).join(', ');
+    return {
+      sql: `INSERT INTO ${name} (${columns.join(', ')}) VALUES ${valuesSql} ${conflictClause}`,
+      parameters: rows.flatMap(row => columns.map(column => row[column])),
+    };
+  }
+
   return {
-    buildInserts: rows =>
-      range(0, rows.length, MAX_INSERT_ROW_COUNT)
-        .map(startIndex => rows.slice(startIndex, startIndex + MAX_INSERT_ROW_COUNT))
-        .map(chunk => ({
-          sql: `${insertSql} ${chunk.map(() => rowSql).join(', ')}`,
-          parameters: chunk.flatMap(row => columns.map(column => row[column])),
-        })),
-    buildUpsert: row => ({ sql: upsertSql, parameters: columns.map(column => row[column]) }),
-    buildDelete: ({ id }) => ({ sql: deleteSql, parameters: [id] }),
+    buildInserts: rows => splitIntoChunks(rows).map(chunk => buildInsert(chunk)),
+    buildUpsert: row => buildInsert([row], upsertClause),
+    buildUpserts: rows => splitIntoChunks(rows).map(chunk => buildInsert(chunk, upsertClause)),
+    buildDelete: ({ id }) => ({ sql: `DELETE FROM ${name} WHERE id = ?`, parameters: [id] }),
   };
+}
+
+function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
+  return range(0, items.length, MAX_STATEMENT_ROW_COUNT).map(startIndex =>
+    items.slice(startIndex, startIndex + MAX_STATEMENT_ROW_COUNT),
+  );
 }

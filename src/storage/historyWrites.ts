@@ -71,7 +71,7 @@ function buildChangeStatements({ before, after }: HistoryChange): SqlStatement[]
     ...subtractRows(oldMeasurements, newMeasurements).map(measurementTable.buildDelete),
     ...oldRuns.filter(run => !newRunIds.has(run.id)).map(runTable.buildDelete),
     // The open run is last, so at no point are two runs open.
-    ...subtractRows(newRuns, oldRuns).map(runTable.buildUpsert),
+    ...runTable.buildUpserts(subtractRows(newRuns, oldRuns)),
     ...measurementTable.buildInserts(subtractRows(newMeasurements, oldMeasurements)),
   ];
 }
