@@ -89,7 +89,11 @@ function createPartialRun(
       : formatIsoDateTime(lastMeasurement.referenceAt);
   return {
     run: { ...importedRun.run, id, watchId, endedAt },
-    measurements: measurements.map(measurement => ({ ...measurement, runId: id, watchId })),
+    measurements: measurements.map(measurement =>
+      measurement.runId === id && measurement.watchId === watchId
+        ? measurement
+        : { ...measurement, runId: id, watchId },
+    ),
   };
 }
 

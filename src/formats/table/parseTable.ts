@@ -70,7 +70,7 @@ function splitRows(
       rowCount += 1;
       if (rowCount > leadingRowCount && cells.some(isFilled)) {
         cells[cells.length - 1] = cells[cells.length - 1].replace(/\r$/, '');
-        rows.push({ lineNumber, cells });
+        rows.push({ lineNumber, cells: shareRepeatedCells(cells, rows.at(-1)?.cells ?? []) });
       }
       if (errors.length > 0 || rows.length > MAX_ROW_COUNT) {
         refusal = errors.length > 0 ? createQuoteRefusal(lineNumber) : REFUSALS.tooManyRows;
@@ -84,6 +84,11 @@ function splitRows(
     },
   });
   return refusal ?? (rows.length === 0 ? REFUSALS.noRows : { status: 'split', rows });
+}
+
+/** Saves memory by reusing the string of an equal cell above, as most of an export's cells have. */
+function shareRepeatedCells(cells: readonly string[], previousCells: readonly string[]): string[] {
+  return cells.map((cell, index) => (cell === previousCells[index] ? previousCells[index] : cell));
 }
 
 /** After a stray quotation mark, it is unknown where any later row starts. */
