@@ -1,6 +1,5 @@
-import { group } from 'd3-array';
-
 import { decodeWatch, type WatchRow } from './watchRows';
+import { groupByKey } from '../domain/groupByKey';
 import { compareRuns } from '../domain/replaceRuns';
 import type {
   Measurement,
@@ -41,7 +40,7 @@ export async function readOverviews(database: Database): Promise<WatchOverview[]
       measurements: await database.execute<MeasurementPoint>(RUN_POINTS_SQL, [run.id]),
     })),
   );
-  const runsByWatchId = group(runHistories, ({ run }) => run.watchId);
+  const runsByWatchId = groupByKey(runHistories, ({ run }) => run.watchId);
   return watches.map(watch => ({ watch, runs: runsByWatchId.get(watch.id) ?? [] }));
 }
 
@@ -52,7 +51,7 @@ export async function readHistory(database: Database, watchId: string): Promise<
   }
   const runs = await database.execute<Run>('SELECT * FROM runs WHERE watchId = ?', [watchId]);
   const measurements = await database.execute<Measurement>(WATCH_MEASUREMENTS_SQL, [watchId]);
-  const measurementsByRunId = group(measurements, ({ runId }) => runId);
+  const measurementsByRunId = groupByKey(measurements, ({ runId }) => runId);
   return {
     watch: decodeWatch(rows[0]),
     runs: runs

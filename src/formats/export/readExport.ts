@@ -1,9 +1,8 @@
-import { groups } from 'd3-array';
-
 import { type ExportRow, getText, isExactTime } from './exportCells';
 import { type ExportColumn, indexExportColumns } from './exportColumns';
 import { readExportRun } from './readExportRun';
 import { readExportWatch } from './readExportWatch';
+import { groupByKey } from '../../domain/groupByKey';
 import { replaceRuns } from '../../domain/replaceRuns';
 import type { WatchHistory } from '../../domain/types';
 import { resolveDateOrder } from '../cells/resolveDateOrder';
@@ -41,9 +40,8 @@ export function readExport(
     dateOrder,
     reporter: createRowReporter(notices, lineNumber),
   }));
-  const histories = groups(selectIdentifiedRows(rows), row => getText(row, 'watchId')).map(
-    ([, watchRows]) => readHistory(watchRows, context),
-  );
+  const rowsByWatchId = groupByKey(selectIdentifiedRows(rows), row => getText(row, 'watchId'));
+  const histories = [...rowsByWatchId.values()].map(watchRows => readHistory(watchRows, context));
   return {
     histories,
     notices,
@@ -75,8 +73,7 @@ function readHistory(rows: readonly ExportRow[], context: ImportContext): WatchH
   const measurementRows = rows.filter(row =>
     MEASUREMENT_COLUMNS.some(column => getText(row, column) !== ''),
   );
-  const runs = groups(measurementRows, row => getText(row, 'runId')).flatMap(
-    ([, runRows]) => readExportRun(runRows, context) ?? [],
-  );
+  const rowsByRunId = groupByKey(measurementRows, row => getText(row, 'runId'));
+  const runs = [...rowsByRunId.values()].flatMap(runRows => readExportRun(runRows, context) ?? []);
   return replaceRuns({ watch: readExportWatch(rows[0], context.now), runs: [] }, [], runs);
 }

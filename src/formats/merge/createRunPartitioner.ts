@@ -1,5 +1,6 @@
-import { bisectRight, group, groups, sort } from 'd3-array';
+import { bisectRight, sort } from 'd3-array';
 
+import { groupByKey } from '../../domain/groupByKey';
 import { getLastMeasurement } from '../../domain/historyLookups';
 import { MS_PER_SECOND } from '../../domain/timeUnits';
 import type { Measurement, RunHistory } from '../../domain/types';
@@ -21,7 +22,7 @@ export function createRunPartitioner(
 ): (importedRun: RunHistory) => RunPart[] {
   const sortedRuns = sort(storedRuns, getStartTime);
   const startTimes = sortedRuns.map(getStartTime);
-  const storedBySecond = group(
+  const storedBySecond = groupByKey(
     storedRuns.flatMap(({ measurements }) => measurements),
     getReferenceSecond,
   );
@@ -58,7 +59,8 @@ export function createRunPartitioner(
       return adjacentRuns.find(adjacent => adjacent && sameRunIds.has(adjacent.run.id)) ?? gapIndex;
     }
 
-    return groups(importedRun.measurements.filter(isNew), findDestination).map(
+    return Array.from(
+      groupByKey(importedRun.measurements.filter(isNew), findDestination),
       ([destination, measurements]) => ({
         storedRun: typeof destination === 'number' ? null : destination,
         measurements,
