@@ -28,6 +28,7 @@ const HEADER_PATTERNS: Record<ColumnField, readonly RegExp[]> = {
     /^(time|zeit|uhrzeit|heure|hora|ora|tijd)($| (of|utc|gmt|local|hh?|24 ?h)\b)/,
   ],
   offset: [
+    /\b(total|cumulative) (offset|deviation|error|difference|drift|gain)\b/,
     /\b(offset(sec)?|deviation|abweichung|ecart|desviacion|desfase|scarto|afwijking)\b/,
     /\b(error|diff|difference|differenz|delta|drift|dev|variance)\b|^(seconds|secs?)\b/,
   ],

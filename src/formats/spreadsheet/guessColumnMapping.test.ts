@@ -8,6 +8,8 @@ test.each([
   ['Date;Atomic;Watch', '2026-03-13;08:00:00;08:00:05', { date: 0, time: 1, watchTime: 2 }],
   ['Date;Watch;Offset', '2026-03-13;Pilot;1', { date: 0, watch: 1, offset: 2 }],
   ['Date;Deviation (s/d);Deviation', '2026-03-13;2;1', { date: 0, offset: 2 }],
+  ['Date;Drift;Total drift', '2026-03-13;2;4', { date: 0, offset: 2 }],
+  ['Date;Ref;Watch', '2026-03-13 00:00;8:00:00;8:00:05', { date: 0, time: 1, watchTime: 2 }],
   ['Date;Daily error', '2026-03-13;2', { date: 0 }],
   ['Date;Time worn;Offset', '2026-03-13 08:00;12:30;1', { date: 0, offset: 2 }],
   ['Date;Watch time;Offset', '2026-03-13 08:00;08:00:05;-5', { date: 0, watchTime: 1 }],

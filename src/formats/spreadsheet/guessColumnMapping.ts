@@ -26,7 +26,7 @@ export function guessColumnMapping(table: Table): ColumnMapping {
     listCandidates('date').at(0) ??
     allIndexes.filter(isUnmapped).find(hasDates);
   columns.time = listCandidates('time').find(index => samples[index].length > 0);
-  if (columns.date === undefined || !hasTimes(columns.date)) {
+  if (columns.date === undefined || !samples[columns.date].some(hasTimeOfDay)) {
     columns.time ??= allIndexes.filter(isUnmapped).find(hasTimes);
   }
 
@@ -35,6 +35,11 @@ export function guessColumnMapping(table: Table): ColumnMapping {
     columns[hasSeconds(columns.watchTime) ? 'offset' : 'watchTime'] = undefined;
   }
   return columns;
+}
+
+/** A date that is formatted with a time it never had shows midnight. */
+function hasTimeOfDay(cell: string): boolean {
+  return (parseTimeCell(cell)?.sinceMidnightMs ?? 0) > 0;
 }
 
 function isClockTime(cell: string): boolean {
