@@ -41,7 +41,7 @@ export async function inspectFile(
   }
   const options = createDefaultImportOptions(result.file, pickedFile.name);
   const contents = readFileContents(result.file, options, context);
-  const messages = listMessages(contents);
+  const messages = [result.encodingWarning ?? [], listMessages(contents)].flat();
   if (contents.histories.length === 0) {
     const cause = contents.pendingQuestion ?? 'No row of this file can be imported.';
     return { isImportable: false, runs: [], messages: [...messages, cause] };

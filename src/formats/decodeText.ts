@@ -1,15 +1,35 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
+import { quoteCell } from './createRowReporter';
+
 /** chardet takes about 0.5 s per MB, so it gets two blocks and not the whole file. */
 const BLOCK_SIZE_BYTES = 4096;
 
 const MAX_ASCII_BYTE = 0x7f;
 
-/** Returns the text without its byte order mark, and without NULs, at which SQLite ends a string. */
-export function decodeText(bytes: Uint8Array): string {
-  const encoding = normalizeEncoding(detect(selectSample(bytes)) ?? '');
-  return legacyHookDecode(bytes, encoding ?? undefined).replaceAll('\0', '');
+export interface DecodedText {
+  /** Without its byte order mark, and without NULs, at which SQLite ends a string. */
+  text: string;
+  /** Asks the user to check a word. Set if the text is in a code page, which is always a guess. */
+  encodingWarning: string | null;
+}
+
+export function decodeText(bytes: Uint8Array): DecodedText {
+  const sample = selectSample(bytes);
+  const encoding = normalizeEncoding(detect(sample) ?? '') ?? 'utf-8';
+  const uncertainWord = encoding.startsWith('utf')
+    ? undefined
+    : legacyHookDecode(sample, encoding)
+        .split(/[\s,;|"]/)
+        .find(word => /[\u0080-\uffff]/.test(word));
+  return {
+    text: legacyHookDecode(bytes, encoding).replaceAll('\0', ''),
+    encodingWarning:
+      uncertainWord === undefined
+        ? null
+        : `This file isn't UTF-8. If ${quoteCell(uncertainWord)} looks wrong, save it as “CSV UTF-8” first.`,
+  };
 }
 
 /** Starts at the first block with a byte outside ASCII, since only those tell encodings apart. */

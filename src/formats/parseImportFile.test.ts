@@ -29,6 +29,14 @@ test.each([
   ]);
 });
 
+test.each([
+  ['Windows-1252', Buffer.from(CLEAN_TEXT, 'latin1'), expect.stringContaining('If “Café” looks')],
+  ['UTF-8', CLEAN_TEXT, null],
+  ['ASCII', CLEAN_TEXT.replace('é', 'e'), null],
+])('warns only of a guessed code page: %s', async (_, content, encodingWarning) => {
+  expect(await parseImportFile(createPickedFile(content))).toMatchObject({ encodingWarning });
+});
+
 test('decodes UTF-8 whose first accent is far into the file', async () => {
   const { histories } = await readContents(
     `Date,Offset,Note\n${'\n'.repeat(100_000)}2026-03-13,1,Café`,

@@ -11,7 +11,12 @@ import { parseTable, type Table } from './table/parseTable';
 import { isWatchCheckText, parseWatchCheckRecords } from './watchCheck/parseWatchCheckRecords';
 import type { PickedFile } from '../services/Files';
 
-export type ParseResult = { status: 'parsed'; file: ParsedFile } | Refusal;
+interface ParsedText {
+  status: 'parsed';
+  file: ParsedFile;
+}
+
+export type ParseResult = (ParsedText & { encodingWarning: string | null }) | Refusal;
 
 /** The first bytes of a ZIP archive (.xlsx, .ods, .numbers) and of a compound file (.xls). */
 const WORKBOOK_SIGNATURES = [
@@ -33,7 +38,12 @@ export async function parseImportFile(pickedFile: PickedFile): Promise<ParseResu
   ) {
     return REFUSALS.workbook;
   }
-  const text = decodeText(bytes);
+  const { text, encodingWarning } = decodeText(bytes);
+  const result = parseText(text);
+  return result.status === 'refused' ? result : { ...result, encodingWarning };
+}
+
+function parseText(text: string): ParsedText | Refusal {
   if (text.trim() === '') {
     return REFUSALS.empty;
   }
@@ -50,7 +60,7 @@ export async function parseImportFile(pickedFile: PickedFile): Promise<ParseResu
   return result.status === 'refused' ? result : classifyTable(result.table);
 }
 
-function classifyTable(table: Table): ParseResult {
+function classifyTable(table: Table): ParsedText | Refusal {
   const columnIndexes = indexExportColumns(table.headers);
   if (columnIndexes.size <= EXPORT_COLUMNS.length / 2) {
     return { status: 'parsed', file: { format: 'spreadsheet', table } };

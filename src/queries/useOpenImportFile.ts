@@ -15,6 +15,7 @@ export interface OpenedFile {
   id: string;
   name: string;
   file: ParsedFile;
+  encodingWarning: string | null;
   defaultOptions: ImportOptions;
   storedHistories: readonly WatchHistory[];
 }
@@ -35,6 +36,7 @@ export function useOpenImportFile(): UseMutationResult<OpenedFile | Refusal, Err
         id: random.createUuid(),
         name: pickedFile.name,
         file: result.file,
+        encodingWarning: result.encodingWarning,
         defaultOptions: createDefaultImportOptions(result.file, pickedFile.name),
         storedHistories: await readAllHistories(database),
       };

@@ -38,6 +38,11 @@ export function SummaryHeader({ openedFile, preview }: SummaryHeaderProps): Reac
           Columns not imported: {unusedColumnNames.join(', ')}
         </Text>
       )}
+      {openedFile.encodingWarning !== null && (
+        <Text variant="caption" color="warning">
+          {openedFile.encodingWarning}
+        </Text>
+      )}
       {notices.length > 0 && (
         <View style={styles.tags}>
           {skippedCount > 0 && (
