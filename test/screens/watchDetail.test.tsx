@@ -56,6 +56,7 @@ describe('the header', () => {
 test('the readout shows the point under the crosshair', async () => {
   await renderWatchDetail(TWO_RUN_HISTORY);
 
+  act(() => screen.UNSAFE_getByType(LineChart.CursorCrosshair).props.onActivated());
   act(() => screen.UNSAFE_getByType(LineChart.Provider).props.onCurrentIndexChange(1));
 
   expect(screen.getByText('Yesterday 10:13 · +2.00 s')).toBeVisible();

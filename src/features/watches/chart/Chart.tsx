@@ -37,7 +37,9 @@ export function Chart({ title, unit, points, formatValue }: ChartProps): ReactNo
   const { formatDate, formatDateTime } = useDateFormatter();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const [crosshairIndex, setCrosshairIndex] = useState(-1);
-  const crosshairPoint: ChartPoint | undefined = points[crosshairIndex];
+  // The index can arrive after the finger has lifted, so it cannot tell that by itself.
+  const [isPressed, setIsPressed] = useState(false);
+  const crosshairPoint = isPressed ? points[crosshairIndex] : undefined;
 
   const plotWidth = width - VALUE_AXIS_WIDTH - PLOT_MARGIN;
   const scales = createChartScales(points, plotWidth, PLOT_HEIGHT);
@@ -84,6 +86,8 @@ export function Chart({ title, unit, points, formatValue }: ChartProps): ReactNo
                 size={12}
                 snapToPoint
                 minDurationMs={CROSSHAIR_PRESS_DURATION_MS}
+                onActivated={() => setIsPressed(true)}
+                onEnded={() => setIsPressed(false)}
               />
             </LineChart>
           </LineChart.Provider>
@@ -96,5 +100,5 @@ export function Chart({ title, unit, points, formatValue }: ChartProps): ReactNo
 
 const styles = StyleSheet.create({
   canvas: { height: CANVAS_HEIGHT },
-  lineChart: { marginLeft: VALUE_AXIS_WIDTH },
+  lineChart: { height: CANVAS_HEIGHT, marginLeft: VALUE_AXIS_WIDTH },
 });
