@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@rneui/themed';
 import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import type { Appearance } from '../domain/types';
 import { useServices } from '../services/ServicesContext';
@@ -23,7 +23,10 @@ export function AppearanceProvider({ appearance, children }: AppearanceProviderP
 
   return (
     <ThemeProvider theme={THEMES[scheme]}>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {/* iOS styles its status bar itself, which must be light above a sheet in either theme. */}
+      {Platform.OS === 'android' && (
+        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      )}
       {children}
     </ThemeProvider>
   );
