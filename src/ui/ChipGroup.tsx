@@ -5,14 +5,23 @@ import { Chip } from './Chip';
 import type { SelectionProps } from './SelectionProps';
 import { SPACING } from './theme';
 
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
+  shouldWrap?: boolean;
+}
+
 export function ChipGroup<Value>({
   accessibilityLabel,
   options,
   value,
   onChange,
-}: SelectionProps<Value>): ReactNode {
+  shouldWrap = true,
+}: ChipGroupProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.group}>
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.group, shouldWrap && styles.wrapping]}
+    >
       {options.map((option, index) => (
         <Chip
           key={index}
@@ -26,5 +35,6 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { flexDirection: 'row', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

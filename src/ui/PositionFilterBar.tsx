@@ -26,7 +26,12 @@ export function PositionFilterBar(props: PositionFilterBarProps): ReactNode {
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      <ChipGroup accessibilityLabel="Filter by position" options={FILTER_OPTIONS} {...props} />
+      <ChipGroup
+        accessibilityLabel="Filter by position"
+        options={FILTER_OPTIONS}
+        shouldWrap={false}
+        {...props}
+      />
     </ScrollView>
   );
 }
