@@ -26,7 +26,7 @@ export async function createPreviewServices(): Promise<Services> {
     },
     database: await openPreviewDatabase(),
     files: previewFiles,
-    haptics: { playImpact: () => {} },
+    haptics: { playTapFeedback: () => {}, playPulse: () => {} },
     keepAwake: { setEnabled: () => {} },
     lifecycle: {
       isForeground: () => !document.hidden,
@@ -49,6 +49,7 @@ export async function createPreviewServices(): Promise<Services> {
       cancelReminder: () => Promise.resolve(),
       openSystemSettings: () => Promise.resolve(),
     },
+    screenReader: { announceText: () => {}, moveFocus: () => {} },
     TimePicker: PreviewTimePicker,
     timeSource: previewTimeSource,
   };

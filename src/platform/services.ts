@@ -9,6 +9,7 @@ import { locale } from './locale';
 import { NTP_SERVERS } from './ntpServers';
 import { random } from './random';
 import { reminders } from './reminders';
+import { screenReader } from './screenReader';
 import { TimePicker } from './TimePicker';
 import { timeSource } from './timeSource';
 import type { Services } from '../services/Services';
@@ -25,6 +26,7 @@ export const services: Services = {
   ntpServers: NTP_SERVERS,
   random,
   reminders,
+  screenReader,
   TimePicker,
   timeSource,
 };

@@ -1,3 +1,5 @@
 export interface Haptics {
-  playImpact(strength: 'light' | 'heavy'): void;
+  playTapFeedback(): void;
+  /** Plays a time signal that the user has asked for, so it ignores silent mode. */
+  playPulse(strength: 'light' | 'heavy'): void;
 }

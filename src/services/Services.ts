@@ -10,6 +10,7 @@ import type { Lifecycle } from './Lifecycle';
 import type { Locale } from './Locale';
 import type { Random } from './Random';
 import type { Reminders } from './Reminders';
+import type { ScreenReader } from './ScreenReader';
 import type { TimePickerProps } from './TimePickerProps';
 import type { NtpServer, TimeSource } from './TimeSource';
 
@@ -27,6 +28,7 @@ export interface Services {
   ntpServers: readonly NtpServer[];
   random: Random;
   reminders: Reminders;
+  screenReader: ScreenReader;
   /** The system's time picker. It is shown while it is mounted. */
   TimePicker: ComponentType<TimePickerProps>;
   timeSource: TimeSource;

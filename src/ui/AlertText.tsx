@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Text, type TextProps } from './Text';
+import { useServices } from '../services/ServicesContext';
 
 interface AlertTextProps extends TextProps {
   children: string;
@@ -9,9 +9,10 @@ interface AlertTextProps extends TextProps {
 
 /** Text that a screen reader announces when it appears or changes. It is an error by default. */
 export function AlertText({ children, ...props }: AlertTextProps): ReactNode {
+  const { screenReader } = useServices();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(children);
-  }, [children]);
+    screenReader.announceText(children);
+  }, [screenReader, children]);
   return (
     <Text role="alert" variant="label" color="error" {...props}>
       {children}

@@ -1,9 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './Button';
+import { OverlayHeading } from './OverlayHeading';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { RADII, SPACING } from './theme';
@@ -38,16 +39,13 @@ export function Dialog({
 
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, []);
 
   return (
     <SafeAreaView style={styles.scrim}>
-      <View role="dialog" aria-modal onAccessibilityEscape={onCancel} style={styles.dialog}>
+      <View role="dialog" onAccessibilityEscape={onCancel} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          <OverlayHeading variant="title">{title}</OverlayHeading>
           <Text color="textMuted">{message}</Text>
           {children}
           <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import { useTheme } from '@rneui/themed';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type Palette, TYPOGRAPHY } from './theme';
@@ -15,6 +15,7 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: keyof Palette;
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

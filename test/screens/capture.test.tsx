@@ -130,12 +130,32 @@ describe('the tap', () => {
     expect(screen.getByText('+1.00 s')).toBeVisible();
   });
 
+  test('is void if the system takes the touch over', async () => {
+    await renderCapture();
+    const tapButton = getButton('Tap');
+
+    fireEvent(tapButton, 'pressIn', { nativeEvent: {} });
+    fireEvent(tapButton, 'pressOut');
+    fireEvent(tapButton, 'touchCancel');
+
+    expect(getButton('Tap')).toBeVisible();
+  });
+
+  test("moves a screen reader's focus to the result", async () => {
+    const phone = await renderCapture();
+
+    await tapAt(phone, getDayTarget(0));
+
+    const [[focusedView]] = phone.services.screenReader.moveFocus.mock.calls;
+    expect(focusedView.props.children).toBe('0.00 s');
+  });
+
   test('gives one haptic pulse', async () => {
     const phone = await renderCapture();
 
     await tapAt(phone, getDayTarget(0));
 
-    expect(phone.services.haptics.playImpact).toHaveBeenCalledTimes(1);
+    expect(phone.services.haptics.playTapFeedback).toHaveBeenCalledTimes(1);
   });
 });
 

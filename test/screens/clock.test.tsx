@@ -86,13 +86,13 @@ describe('the minute pulse', () => {
 
     await advanceSeconds(phone, 20);
 
-    expect(phone.services.haptics.playImpact).not.toHaveBeenCalled();
+    expect(phone.services.haptics.playPulse).not.toHaveBeenCalled();
   });
 
   test('is light from :55 to :59 and heavy at :00', async () => {
     const phone = await renderClock();
     const pulses: string[] = [];
-    phone.services.haptics.playImpact.mockImplementation(strength =>
+    phone.services.haptics.playPulse.mockImplementation(strength =>
       pulses.push(`${new Date(phone.clock.getTime()).getUTCSeconds()} ${strength}`),
     );
 
@@ -107,7 +107,7 @@ describe('the minute pulse', () => {
 
     await resumeAt(phone, Date.parse('2027-01-07T10:14:00.600Z'));
 
-    expect(phone.services.haptics.playImpact).not.toHaveBeenCalled();
+    expect(phone.services.haptics.playPulse).not.toHaveBeenCalled();
   });
 });
 

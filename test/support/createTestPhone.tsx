@@ -75,7 +75,7 @@ export async function createTestPhone({
       shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
       deleteSharedFile: jest.fn(),
     },
-    haptics: { playImpact: jest.fn() },
+    haptics: { playTapFeedback: jest.fn(), playPulse: jest.fn() },
     keepAwake: {
       setEnabled: isEnabled => {
         state.isKeptAwake = isEnabled;
@@ -100,6 +100,7 @@ export async function createTestPhone({
       },
       openSystemSettings: jest.fn(),
     },
+    screenReader: { announceText: jest.fn(), moveFocus: jest.fn() },
     TimePicker: () => <View accessibilityLabel="Time picker" />,
     timeSource: createTestTimeSource(clock, { roundTripMs }),
   } satisfies Services;

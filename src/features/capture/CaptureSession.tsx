@@ -126,6 +126,7 @@ export function CaptureSession({
         isArmed={state.matches('armed')}
         onTapStart={tapReading => send({ type: 'tapStarted', reading: tapReading })}
         onTapEnd={() => send({ type: 'tapEnded' })}
+        onTapCancel={() => send({ type: 'discardRequested' })}
       />
     </Screen>
   );

@@ -12,10 +12,17 @@ interface TapButtonProps {
   isArmed: boolean;
   onTapStart: (reading: ReferenceReading) => void;
   onTapEnd: () => void;
+  /** Called if the system takes the touch over, as Android does for its back gesture. */
+  onTapCancel: () => void;
 }
 
 /** Times a tap at touch-down, by the OS's timestamp, so a busy JS thread cannot shift it. */
-export function TapButton({ isArmed, onTapStart, onTapEnd }: TapButtonProps): ReactNode {
+export function TapButton({
+  isArmed,
+  onTapStart,
+  onTapEnd,
+  onTapCancel,
+}: TapButtonProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
   const clock = useReferenceClock();
@@ -23,7 +30,7 @@ export function TapButton({ isArmed, onTapStart, onTapEnd }: TapButtonProps): Re
   function startTap(touchUptimeMs?: number): void {
     if (isArmed) {
       onTapStart(clock.readTime(touchUptimeMs));
-      haptics.playImpact('heavy');
+      haptics.playTapFeedback();
     }
   }
 
@@ -31,6 +38,7 @@ export function TapButton({ isArmed, onTapStart, onTapEnd }: TapButtonProps): Re
     <Touchable
       onPressIn={({ nativeEvent }) => startTap(nativeEvent.timestamp)}
       onPressOut={onTapEnd}
+      onTouchCancel={onTapCancel}
       // A screen reader calls only onPress. After a touch, the button is no longer armed.
       onPress={() => {
         startTap();

@@ -89,7 +89,7 @@ export const captureMachine = setup({
       },
     },
     // The finger is still down, so the result sheet does not open beneath it.
-    tapped: { on: { tapEnded: 'reviewing' } },
+    tapped: { on: { tapEnded: 'reviewing', discardRequested: 'discarded' } },
     reviewing: {
       initial: 'editing',
       states: {

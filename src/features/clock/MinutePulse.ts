@@ -23,9 +23,9 @@ export function MinutePulse(): null {
     }
     const second = (tickTime % MS_PER_MINUTE) / MS_PER_SECOND;
     if (second === 0) {
-      haptics.playImpact('heavy');
+      haptics.playPulse('heavy');
     } else if (second >= FIRST_PULSE_SECOND) {
-      haptics.playImpact('light');
+      haptics.playPulse('light');
     }
   }, [clock, haptics, tickTime]);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createInterval } from '../../../domain/intervals';
 import { formatIntervalRate, formatOffset } from '../../../domain/numberFormats';
 import type { MeasurementPoint } from '../../../domain/types';
-import { AlertText } from '../../../ui/AlertText';
+import { OverlayHeading } from '../../../ui/OverlayHeading';
 import { Text } from '../../../ui/Text';
 import { UnsyncedBadge } from '../../../ui/UnsyncedBadge';
 
@@ -18,9 +18,7 @@ export function OffsetSummary({ point, previous }: OffsetSummaryProps): ReactNod
   const interval = previous && createInterval(previous, point);
   return (
     <View style={styles.summary}>
-      <AlertText variant="display" color="text">
-        {formatOffset(point.offsetSec, 2)}
-      </AlertText>
+      <OverlayHeading variant="display">{formatOffset(point.offsetSec, 2)}</OverlayHeading>
       <Text variant="caption" color="textMuted" align="center">
         {describeOffset(point.offsetSec)}
         {interval && ` · ${formatIntervalRate(interval)} since last time`}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Sheet } from './Sheet';
-import { AlertText } from '../../../ui/AlertText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
+import { OverlayHeading } from '../../../ui/OverlayHeading';
 import { Text } from '../../../ui/Text';
 
 interface OutOfRangeSheetProps {
@@ -15,9 +15,9 @@ interface OutOfRangeSheetProps {
 export function OutOfRangeSheet({ onDiscard, onNewRun }: OutOfRangeSheetProps): ReactNode {
   return (
     <Sheet footer={<ButtonRow primary={{ title: 'Try again', onPress: onDiscard }} />}>
-      <AlertText variant="figure" align="center">
+      <OverlayHeading variant="figure" color="error" align="center">
         Check the target time
-      </AlertText>
+      </OverlayHeading>
       <Text color="textMuted" align="center">
         It is more than an hour from the reference time. If your watch really shows it, the watch
         has probably stopped.

@@ -24,7 +24,7 @@ export function Sheet({ children, footer }: SheetProps): ReactNode {
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.scrim, { paddingTop: insets.top + SPACING.sm }]}
     >
-      <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
