@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { START_TIME } from './factories';
+import { listOffsets } from './listOffsets';
 import { estimateRunRate } from '../../src/domain/estimateRate';
 import { roundRate } from '../../src/domain/numberFormats';
 import type { WatchHistory } from '../../src/domain/types';
@@ -48,9 +49,7 @@ export function listMeasurements(histories: readonly WatchHistory[]) {
 
 /** Returns the offsets of each run. */
 export function listRunOffsets(histories: readonly WatchHistory[]) {
-  return histories
-    .flatMap(({ runs }) => runs)
-    .map(({ measurements }) => measurements.map(({ offsetSec }) => offsetSec));
+  return histories.flatMap(listOffsets);
 }
 
 /** Returns the displayed rate of each run. */

@@ -12,8 +12,8 @@ import { assignColumn, type ColumnField } from '../../formats/spreadsheet/column
 import { useImportHistories } from '../../queries/useImportHistories';
 import { useImportPreview } from '../../queries/useImportPreview';
 import type { OpenedFile } from '../../queries/useOpenImportFile';
-import { AlertText } from '../../ui/AlertText';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { SaveError } from '../../ui/SaveError';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 
@@ -78,7 +78,7 @@ export function ImportReview({
         onChangeOptions={changeOptions}
         onEditField={setEditedField}
       />
-      {hasPickFailed && <AlertText align="center">Couldn't open the other file.</AlertText>}
+      {hasPickFailed && <ErrorBanner>Couldn't open the other file.</ErrorBanner>}
       {importHistories.isError && <SaveError />}
       <ButtonRow
         secondary={{ title: 'Other file', onPress: onChooseFile }}

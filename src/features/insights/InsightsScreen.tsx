@@ -11,9 +11,9 @@ import { adviseOvernightPosition } from '../../domain/adviseOvernightPosition';
 import { computeInsights, type Insights } from '../../domain/computeInsights';
 import type { WatchHistory } from '../../domain/types';
 import { useServices } from '../../services/ServicesContext';
-import { AlertText } from '../../ui/AlertText';
 import { CardRow } from '../../ui/CardRow';
 import { useDateFormatter } from '../../ui/DateFormatterContext';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { List } from '../../ui/List';
 import { MessageView } from '../../ui/MessageView';
 import type { WatchScreenProps } from '../../ui/routes';
@@ -45,11 +45,7 @@ function WatchInsights({ history }: { history: WatchHistory }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={history.watch.name} backTitle="Back" action={shareAction ?? undefined} />
-      {shareText.isError && (
-        <AlertText align="center" style={styles.error}>
-          Couldn't share the report. Try again.
-        </AlertText>
-      )}
+      {shareText.isError && <ErrorBanner>Couldn't share the report. Try again.</ErrorBanner>}
       {insights ? (
         <InsightList history={history} insights={insights} />
       ) : (
@@ -98,7 +94,6 @@ function InsightList({
 }
 
 const styles = StyleSheet.create({
-  error: { padding: SPACING.sm },
   cards: { gap: SPACING.md, paddingBottom: SPACING.md },
   runsTitle: { paddingTop: SPACING.lg },
 });

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useReminderStatus } from './ReminderScheduler';
-import { ValueRow } from './ValueRow';
 import { formatClockTime } from '../../domain/formatClockTime';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { Settings } from '../../domain/types';
@@ -12,6 +11,7 @@ import { AlertText } from '../../ui/AlertText';
 import { Card } from '../../ui/Card';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { TextButton } from '../../ui/TextButton';
+import { ValueRow } from '../../ui/ValueRow';
 
 /** Edits the reminder's settings, which ReminderScheduler then applies. */
 export function ReminderCard({

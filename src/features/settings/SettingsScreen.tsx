@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import { DataCard } from './DataCard';
 import { ReminderCard } from './ReminderCard';
-import { ValueRow } from './ValueRow';
 import { useDeleteAllData } from '../../queries/useDeleteAllData';
 import { useSettings } from '../../queries/useSettings';
 import { useUpdateSettings } from '../../queries/useUpdateSettings';
@@ -15,6 +14,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ValueRow } from '../../ui/ValueRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', title: 'System' },

@@ -6,10 +6,8 @@ import { COLUMN_FIELDS, type ColumnField } from '../../../formats/spreadsheet/co
 import type { Table } from '../../../formats/table/parseTable';
 import { getColumnName } from '../../../formats/table/tableColumns';
 import { Card } from '../../../ui/Card';
-import { SplitRow } from '../../../ui/SplitRow';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
+import { ValueRow } from '../../../ui/ValueRow';
 import { COLUMN_TEXTS } from '../importTexts';
 
 interface ColumnsCardProps {
@@ -29,16 +27,12 @@ export function ColumnsCard({
     <Card title="Columns">
       <View>
         {COLUMN_FIELDS.map(field => (
-          <Touchable key={field} onPress={() => onEditField(field)}>
-            <SplitRow
-              leading={<Text>{COLUMN_TEXTS[field].title}</Text>}
-              trailing={
-                <Text variant="label" color="accent">
-                  {columns[field] === undefined ? 'None' : getColumnName(table, columns[field])}
-                </Text>
-              }
-            />
-          </Touchable>
+          <ValueRow
+            key={field}
+            title={COLUMN_TEXTS[field].title}
+            value={columns[field] === undefined ? 'None' : getColumnName(table, columns[field])}
+            onPress={() => onEditField(field)}
+          />
         ))}
       </View>
       <SwitchRow

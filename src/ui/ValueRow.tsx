@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { SplitRow } from '../../ui/SplitRow';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { SplitRow } from './SplitRow';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ValueRowProps {
   title: string;
