@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { DoublePressGuard } from './DoublePressGuard';
+
 interface ScreenProps {
   children: ReactNode;
   /** Covers `children`. */
@@ -26,6 +28,7 @@ export function Screen({ children, sheet, dialog }: ScreenProps): ReactNode {
         {sheet}
       </View>
       {dialog}
+      <DoublePressGuard key={`${Boolean(sheet)} ${Boolean(dialog)}`} />
     </SafeAreaProvider>
   );
 }
