@@ -87,6 +87,18 @@ describe('the form for a new watch', () => {
     expect(await readAllHistories(phone.database)).toHaveLength(1);
   });
 
+  test("clears a limit's error once the other limit is corrected", async () => {
+    await renderApp();
+    await pressButton('Add watch');
+    await typeText('Minimum (s/d)', '-4');
+    await pressButton('Save');
+    expect(screen.getByText('Enter both limits, or neither')).toBeVisible();
+
+    await typeText('Minimum (s/d)', '');
+
+    expect(screen.queryByText('Enter both limits, or neither')).toBeNull();
+  });
+
   test('closes without a question if nothing was typed', async () => {
     await renderApp();
     await pressButton('Add watch');

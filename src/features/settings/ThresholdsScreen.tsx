@@ -10,7 +10,7 @@ import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 
 const FIELDS = [
-  { name: 'goodThreshold', label: 'Good threshold (s/d)' },
+  { name: 'goodThreshold', label: 'Good threshold (s/d)', dependentName: 'fairThreshold' },
   { name: 'fairThreshold', label: 'Fair threshold (s/d)' },
   { name: 'serviceThreshold', label: 'Service threshold (s/d)' },
 ] as const;

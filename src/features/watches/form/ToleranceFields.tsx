@@ -59,12 +59,14 @@ export function ToleranceFields({
       <FormTextField
         control={control}
         name="minSecPerDay"
+        dependentName="maxSecPerDay"
         label="Minimum (s/d)"
         keyboardType={SIGNED_NUMBER_KEYBOARD}
       />
       <FormTextField
         control={control}
         name="maxSecPerDay"
+        dependentName="minSecPerDay"
         label="Maximum (s/d)"
         keyboardType={SIGNED_NUMBER_KEYBOARD}
       />
