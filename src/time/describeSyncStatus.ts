@@ -19,9 +19,8 @@ export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean)
     };
   }
   const age = formatAge(reference.syncAgeMs);
-  const uncertaintySec = roundUncertaintyMs(reference.uncertaintyMs) / MS_PER_SECOND;
   return {
-    text: `Synced ±${uncertaintySec.toFixed(2)} s, ${age}`,
+    text: `Synced ${formatUncertainty(reference.uncertaintyMs)}, ${age}`,
     failureText: hasFailed ? `Couldn't reach time server – using the sync from ${age}` : null,
     level: getSyncLevel(reference),
   };
@@ -30,6 +29,10 @@ export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean)
 /** Returns the uncertainty as it is displayed: rounded up, so that it remains a bound. */
 export function roundUncertaintyMs(uncertaintyMs: number): number {
   return Math.ceil(uncertaintyMs / DISPLAY_RESOLUTION_MS) * DISPLAY_RESOLUTION_MS;
+}
+
+export function formatUncertainty(uncertaintyMs: number): string {
+  return `±${(roundUncertaintyMs(uncertaintyMs) / MS_PER_SECOND).toFixed(2)} s`;
 }
 
 function formatAge(ageMs: number): string {

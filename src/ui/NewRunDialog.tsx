@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { ReferenceTime } from './ReferenceTime';
+import { SyncStatus } from './SyncStatus';
 import { endCurrentRun } from '../domain/runEdits';
 import type { Watch } from '../domain/types';
 import { useEditHistory } from '../queries/useEditHistory';
@@ -32,6 +33,7 @@ export function NewRunDialog({ watch, onConfirmed, onCancel }: NewRunDialogProps
       onCancel={onCancel}
     >
       <ReferenceTime precision="seconds" fontSize={34} />
+      <SyncStatus />
     </ConfirmDialog>
   );
 }

@@ -24,6 +24,14 @@ test("each measurement's editor opens with its own note", async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('After winding');
 });
 
+test('the uncertainty is rounded up', async () => {
+  await renderWatchDetail(createHistory({}, [{ measurements: [{ syncUncertaintySec: 0.003 }] }]));
+
+  await pressButton('0.00 s');
+
+  expect(screen.getByText('Today 10:13 · synced ±0.01 s')).toBeVisible();
+});
+
 test('a new position applies to the interval that starts there', async () => {
   await renderWatchDetail(createSingleRunHistory({}, [-1, 1], [0, 3]));
   await pressButton('+1.00 s');

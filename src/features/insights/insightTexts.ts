@@ -7,11 +7,12 @@ import type { Tolerance } from '../../domain/types';
 
 export function describeTolerance(estimate: RateEstimate, tolerance: Tolerance): string {
   const range = formatTolerance(tolerance);
+  const caveat = estimate.halfWidthSecPerDay === null ? ' so far. Measure again to be sure' : '';
   switch (checkTolerance(estimate, tolerance)) {
     case 'inside':
-      return `Inside its tolerance of ${range}.`;
+      return `Inside its tolerance of ${range}${caveat}.`;
     case 'outside':
-      return `Outside its tolerance of ${range}.`;
+      return `Outside its tolerance of ${range}${caveat}.`;
     case 'tooClose':
       return `Too close to tell: the ± crosses a limit of its tolerance of ${range}.`;
   }

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatOffset } from '../../../domain/numberFormats';
+import { MS_PER_SECOND } from '../../../domain/timeUnits';
 import type { Measurement } from '../../../domain/types';
+import { formatUncertainty } from '../../../time/describeSyncStatus';
 import { Card } from '../../../ui/Card';
 import { useDateFormatter } from '../../../ui/DateFormatterContext';
 import { Text } from '../../../ui/Text';
@@ -17,7 +19,8 @@ export function MeasurementTimes({ measurement }: { measurement: Measurement }):
       <Text variant="display">{formatOffset(offsetSec, 2)}</Text>
       <Text variant="caption" color="textMuted" align="center">
         {formatDateTime(referenceAt)}
-        {syncUncertaintySec !== null && ` · synced ±${syncUncertaintySec.toFixed(2)} s`}
+        {syncUncertaintySec !== null &&
+          ` · synced ${formatUncertainty(Math.round(syncUncertaintySec * MS_PER_SECOND))}`}
       </Text>
       {syncState === 'unsynced' && <UnsyncedBadge />}
     </Card>
