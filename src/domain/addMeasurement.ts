@@ -1,14 +1,11 @@
 import { computeOffsetSec } from './computeOffsetSec';
+import { findRetakenMeasurement } from './findRetakenMeasurement';
 import { formatIsoDateTime } from './formatIsoDateTime';
 import { findCurrentRun } from './historyLookups';
-import { updateMeasurement } from './measurementEdits';
+import { deleteMeasurement, updateMeasurement } from './measurementEdits';
 import { replaceRuns } from './replaceRuns';
 import { endCurrentRun } from './runEdits';
-import { MS_PER_MINUTE } from './timeUnits';
 import type { Measurement, Position, ReferenceReading, Run, WatchHistory } from './types';
-
-/** A measurement that follows another within this time is probably a retake of it. */
-export const RETAKE_WINDOW_MS = MS_PER_MINUTE;
 
 /** A tap, with every answer that the user gave about it. */
 export interface MeasurementEntry {
@@ -25,32 +22,23 @@ export interface MeasurementEntry {
   positionCorrection: { measurementId: string; position: Position } | null;
 }
 
-/** Returns the open run's latest measurement that is under RETAKE_WINDOW_MS from `referenceAt`. */
-export function findRetakenMeasurement(
-  history: WatchHistory,
-  referenceAt: number,
-): Measurement | undefined {
-  return findCurrentRun(history)
-    ?.measurements.filter(
-      measurement => Math.abs(referenceAt - measurement.referenceAt) < RETAKE_WINDOW_MS,
-    )
-    .at(-1);
-}
-
 export function addMeasurement(
   history: WatchHistory,
   entry: MeasurementEntry,
   createId: () => string,
 ): WatchHistory {
-  let preparedHistory = history;
+  const replaced = entry.shouldReplacePrevious ? findRetakenMeasurement(history, entry) : undefined;
+  const note = entry.note ?? replaced?.note ?? null;
+  let newHistory = history;
   if (entry.positionCorrection !== null) {
     const { measurementId, position } = entry.positionCorrection;
-    preparedHistory = updateMeasurement(preparedHistory, measurementId, { position });
+    newHistory = updateMeasurement(newHistory, measurementId, { position });
   }
   if (entry.shouldStartRun) {
-    preparedHistory = endCurrentRun(preparedHistory, entry.reading.referenceAt);
+    newHistory = endCurrentRun(newHistory, entry.reading.referenceAt);
   }
-  return appendToCurrentRun(preparedHistory, entry, createId);
+  newHistory = appendToCurrentRun(newHistory, { ...entry, note }, createId);
+  return replaced === undefined ? newHistory : deleteMeasurement(newHistory, replaced.id);
 }
 
 /** Opens a run if none is open. */
@@ -61,9 +49,6 @@ function appendToCurrentRun(
 ): WatchHistory {
   const { reading, watchTime } = entry;
   const currentRun = findCurrentRun(history);
-  const replaced = entry.shouldReplacePrevious
-    ? findRetakenMeasurement(history, reading.referenceAt)
-    : undefined;
   const createdAt = formatIsoDateTime(reading.referenceAt);
   const watchId = history.watch.id;
   const run: Run = {
@@ -85,11 +70,10 @@ function appendToCurrentRun(
     watchTime,
     offsetSec: computeOffsetSec(watchTime, reading.referenceAt),
     position: entry.position,
-    note: entry.note ?? replaced?.note ?? null,
+    note: entry.note,
     createdAt,
   };
-  const keptMeasurements = currentRun?.measurements.filter(kept => kept !== replaced) ?? [];
   return replaceRuns(history, currentRun ? [currentRun] : [], [
-    { run, measurements: [...keptMeasurements, measurement] },
+    { run, measurements: [...(currentRun?.measurements ?? []), measurement] },
   ]);
 }

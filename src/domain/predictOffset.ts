@@ -1,5 +1,5 @@
-import { RETAKE_WINDOW_MS } from './addMeasurement';
 import { estimateRate, type RateEstimate } from './estimateRate';
+import { RETAKE_WINDOW_MS, TAP_ALLOWANCE_SEC } from './findRetakenMeasurement';
 import { findCurrentRun, findLastEndedRun } from './historyLookups';
 import { listQualifyingIntervals } from './intervals';
 import { MS_PER_DAY } from './timeUnits';
@@ -13,8 +13,6 @@ const MAX_PREDICTION_DAYS = 30;
 /** Stays under 60 s, so that a misread minute exceeds every limit. */
 const MAX_LIMIT_SEC = 45;
 
-/** Covers the error of two taps. */
-const TAP_ALLOWANCE_SEC = 2;
 const STANDARD_DEVIATION_COUNT = 4;
 
 /** Keeps the limit wide while a few intervals happen to agree closely. In s²/d. */

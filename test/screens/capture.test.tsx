@@ -101,6 +101,16 @@ describe('the target', () => {
     expect(screen.getByText(/Check the minute/)).toBeVisible();
   });
 
+  test('is proposed again when a sync corrects a device clock that is a day slow', async () => {
+    const clock = createTestClock({ wallClockErrorMs: -86_400_000 });
+    const phone = await renderCapture(createHistory(), { clock, settings: { autoSync: false } });
+
+    await pressButton('Sync');
+    await tapAt(phone, getDayTarget(0) - 2000);
+
+    expect(screen.getByText('+2.00 s')).toBeVisible();
+  });
+
   test('past midnight is on the next day', async () => {
     const clock = createTestClock({ time: Date.parse('2027-01-07T23:59:30Z') });
     const phone = await renderCapture(createHistory(), { clock });
@@ -148,6 +158,19 @@ describe('the tap', () => {
 
     const [[focusedView]] = phone.services.screenReader.moveFocus.mock.calls;
     expect(focusedView.props.children).toBe('0.00 s');
+  });
+
+  test('is rejected if the device clock dates it before the last measurement', async () => {
+    const clock = createTestClock({ wallClockErrorMs: -2 * 86_400_000 });
+    const phone = await renderCapture(createSingleRunHistory({}, [-1, 0]), {
+      clock,
+      responderMode: 'silent',
+    });
+
+    await tapAt(phone, getDayTarget(0));
+
+    expect(screen.getByText('Check the date')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test('gives one haptic pulse', async () => {

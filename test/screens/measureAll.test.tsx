@@ -4,7 +4,7 @@ import type { TestPhone } from '../support/createTestPhone';
 import { createHistory, createSingleRunHistory } from '../support/factories';
 import { readStoredOffsets } from '../support/listOffsets';
 import { renderApp } from '../support/renderApp';
-import { pressButton, tapAt } from '../support/userActions';
+import { pressButton, tapAt, toggleSwitch } from '../support/userActions';
 
 let phone: TestPhone;
 
@@ -34,6 +34,14 @@ test("Ready picks a 5-second mark ahead of the watch's own time", async () => {
   await pressButton('Ready');
 
   expect(screen.getByText('10:14:20')).toBeVisible();
+});
+
+test('a watch that was just set gets a mark near the reference time, and a new run', async () => {
+  await toggleSwitch('I set it since last time');
+
+  await measureDiver();
+
+  expect(await readStoredOffsets(phone.database)).toEqual([[30], [2]]);
 });
 
 test('three presses lead to the next watch', async () => {

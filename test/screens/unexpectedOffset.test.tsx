@@ -82,6 +82,18 @@ describe('a +2 s/d watch reads +2.0 s/d', () => {
     expect(screen.getByText('+2.0 s/d')).toBeVisible();
   });
 
+  test('after a misread minute is retaken with the default target, 60 s later', async () => {
+    const phone = await renderWatchDetail(STEADY_HISTORY);
+    await saveMeasurement(phone, getDayTarget(0), 64);
+
+    await pressButton('Measure');
+    await tapAt(phone, Date.parse('2027-01-07T10:14:56Z'));
+    await pressButton('Save');
+    await pressButton('Replace');
+
+    expect(screen.getByText('+2.0 s/d')).toBeVisible();
+  });
+
   test('over all runs after a stop is answered with "It stopped or was set"', async () => {
     const phone = await renderWatchDetail(STEADY_HISTORY);
 

@@ -10,10 +10,12 @@ import { ResultSheet } from './result/ResultSheet';
 import { TapButton } from './TapButton';
 import { TargetPanel } from './TargetPanel';
 import type { WatchZone } from './useWatchZone';
-import { findRetakenMeasurement, type MeasurementEntry } from '../../domain/addMeasurement';
+import type { MeasurementEntry } from '../../domain/addMeasurement';
+import { findRetakenMeasurement } from '../../domain/findRetakenMeasurement';
 import { type OffsetPrediction, predictOffset } from '../../domain/predictOffset';
 import type { WatchHistory } from '../../domain/types';
 import { useAddMeasurement } from '../../queries/useAddMeasurement';
+import { useClockCorrection } from '../../time/useClockCorrection';
 import { useReferenceClock } from '../../time/useReferenceClock';
 import { NewRunDialog } from '../../ui/NewRunDialog';
 import { Screen } from '../../ui/Screen';
@@ -53,6 +55,8 @@ export function CaptureSession({
   const isSaved = state.matches('saved');
   const leaveGuard = useLeaveGuard(reading !== null && !isSaved, 'Discard this measurement?');
 
+  useClockCorrection(() => send({ type: 'clockCorrected', basis: readTargetBasis() }));
+
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (isSaved) {
@@ -65,9 +69,7 @@ export function CaptureSession({
   }
 
   function requestSave(entry: MeasurementEntry): void {
-    const isRetake =
-      !entry.shouldStartRun &&
-      findRetakenMeasurement(history, entry.reading.referenceAt) !== undefined;
+    const isRetake = findRetakenMeasurement(history, entry) !== undefined;
     send({ type: 'saveRequested', entry, isRetake });
   }
 
@@ -96,7 +98,9 @@ export function CaptureSession({
   }
 
   if (target === null) {
-    return batchStep && <ReadyStep watch={watch} {...batchStep} onReady={requestMark} />;
+    return (
+      batchStep && <ReadyStep history={history} zone={zone} {...batchStep} onReady={requestMark} />
+    );
   }
 
   const sheet = reading !== null && !state.matches('tapped') && (

@@ -29,6 +29,7 @@ interface CaptureContext extends Pick<CaptureInput, 'saveEntry'> {
 
 type CaptureEvent =
   | { type: 'markRequested'; basis: TargetBasis }
+  | { type: 'clockCorrected'; basis: TargetBasis }
   | { type: 'targetStepped'; stepMs: number }
   | { type: 'tapStarted'; reading: ReferenceReading }
   | { type: 'tapEnded' }
@@ -75,6 +76,15 @@ export const captureMachine = setup({
       on: {
         markRequested: {
           actions: assign(({ context, event }) => selectMark(context, event.basis)),
+        },
+        // The target was proposed from a wrong clock, and can be hours or days out.
+        clockCorrected: {
+          actions: assign({
+            target: ({ context, event: { basis } }) =>
+              context.hasUsedMark
+                ? computeMarkTarget(basis.referenceAt, basis.expectedOffsetSec, null)
+                : computeDefaultTarget(basis.referenceAt, basis.expectedOffsetSec),
+          }),
         },
         targetStepped: {
           actions: assign({

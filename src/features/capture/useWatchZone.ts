@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { findCurrentRun } from '../../domain/historyLookups';
-import { MINUTES_PER_HOUR } from '../../domain/timeUnits';
 import { getUtcOffsetMinutes } from '../../domain/timeZones';
 import type { WatchHistory } from '../../domain/types';
 import { useServices } from '../../services/ServicesContext';
@@ -13,15 +12,15 @@ export interface ZoneQuestion {
   /** The zone that the hands showed at the last measurement. */
   watchUtcOffsetMinutes: number;
   deviceUtcOffsetMinutes: number;
-  /** Whether moving only the hour hand can bring the watch to the phone's zone. */
-  isWholeHourChange: boolean;
 }
 
 export interface WatchZone {
   /** The zone in which the target is displayed. */
   watchUtcOffsetMinutes: number;
   deviceUtcOffsetMinutes: number;
+  /** A watch that was set shows the phone's zone, and its measurement starts a run. */
   wasSetAgain: boolean;
+  setWasSetAgain: (wasSetAgain: boolean) => void;
   /** Null unless the user must answer before measuring. */
   question: ZoneQuestion | null;
   answerQuestion: (answer: ZoneAnswer) => void;
@@ -40,21 +39,24 @@ export function useWatchZone(history: WatchHistory): WatchZone {
   const [isAsking, setIsAsking] = useState(
     run !== undefined && run.deviceUtcOffsetMinutes !== deviceUtcOffsetMinutes,
   );
-  const [answer, setAnswer] = useState<ZoneAnswer>('leftAlone');
+  const [wasHourHandMoved, setWasHourHandMoved] = useState(false);
+  const [wasSetAgain, setWasSetAgain] = useState(false);
 
   const storedUtcOffsetMinutes = run?.watchUtcOffsetMinutes ?? deviceUtcOffsetMinutes;
   const question = {
     watchUtcOffsetMinutes: storedUtcOffsetMinutes,
     deviceUtcOffsetMinutes,
-    isWholeHourChange: (deviceUtcOffsetMinutes - storedUtcOffsetMinutes) % MINUTES_PER_HOUR === 0,
   };
   return {
-    watchUtcOffsetMinutes: answer === 'leftAlone' ? storedUtcOffsetMinutes : deviceUtcOffsetMinutes,
+    watchUtcOffsetMinutes:
+      wasHourHandMoved || wasSetAgain ? deviceUtcOffsetMinutes : storedUtcOffsetMinutes,
     deviceUtcOffsetMinutes,
-    wasSetAgain: answer === 'setAgain',
+    wasSetAgain,
+    setWasSetAgain,
     question: isAsking ? question : null,
-    answerQuestion: newAnswer => {
-      setAnswer(newAnswer);
+    answerQuestion: answer => {
+      setWasHourHandMoved(answer === 'hourHandMoved');
+      setWasSetAgain(answer === 'setAgain');
       setIsAsking(false);
     },
     reopenQuestion: () => setIsAsking(true),

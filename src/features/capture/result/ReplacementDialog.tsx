@@ -11,7 +11,7 @@ export function ReplacementDialog({ onAnswer, onCancel }: ReplacementDialogProps
   return (
     <Dialog
       title="Replace previous?"
-      message="You measured this watch less than a minute earlier."
+      message="You have only just measured this watch. Replace that measurement if it was a mistake."
       actions={[
         { title: 'Replace', onPress: () => onAnswer(true) },
         { title: 'Keep both', variant: 'secondary', onPress: () => onAnswer(false) },

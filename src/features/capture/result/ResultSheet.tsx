@@ -2,11 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { type AnomalyAnswer, AnomalyQuestion } from './AnomalyQuestion';
+import { OffsetSummary } from './OffsetSummary';
+import { PositionQuestion } from './PositionQuestion';
+import { RejectionSheet } from './RejectionSheet';
+import { Sheet } from './Sheet';
 import type { MeasurementEntry } from '../../../domain/addMeasurement';
 import { computeOffsetSec } from '../../../domain/computeOffsetSec';
+import { findTapRejection } from '../../../domain/findTapRejection';
 import { findLatestMeasurement } from '../../../domain/historyLookups';
 import type { OffsetPrediction } from '../../../domain/predictOffset';
-import { measurementFormSchema, offsetSecSchema } from '../../../domain/schemas';
+import { measurementFormSchema } from '../../../domain/schemas';
 import type { ReferenceReading, WatchHistory } from '../../../domain/types';
 import { useSettings } from '../../../queries/useSettings';
 import { ButtonRow } from '../../../ui/ButtonRow';
@@ -16,11 +22,6 @@ import { SPACING } from '../../../ui/theme';
 import { useSchemaForm } from '../../../ui/useSchemaForm';
 import { DistantTargetWarning } from '../DistantTargetWarning';
 import type { WatchZone } from '../useWatchZone';
-import { type AnomalyAnswer, AnomalyQuestion } from './AnomalyQuestion';
-import { OffsetSummary } from './OffsetSummary';
-import { OutOfRangeSheet } from './OutOfRangeSheet';
-import { PositionQuestion } from './PositionQuestion';
-import { Sheet } from './Sheet';
 
 interface ResultSheetProps {
   history: WatchHistory;
@@ -76,8 +77,9 @@ export function ResultSheet({
     }),
   );
 
-  if (!offsetSecSchema.isValidSync(offsetSec)) {
-    return <OutOfRangeSheet onDiscard={onDiscard} onNewRun={onNewRun} />;
+  const rejection = findTapRejection(history, watchTime, reading.referenceAt);
+  if (rejection !== null) {
+    return <RejectionSheet rejection={rejection} onDiscard={onDiscard} onNewRun={onNewRun} />;
   }
 
   return (

@@ -1,0 +1,32 @@
+import type { MeasurementEntry } from './addMeasurement';
+import { computeOffsetSec } from './computeOffsetSec';
+import { findCurrentRun } from './historyLookups';
+import { MS_PER_MINUTE } from './timeUnits';
+import type { Measurement, WatchHistory } from './types';
+
+/** A measurement that follows another within this time is probably a retake of it. */
+export const RETAKE_WINDOW_MS = MS_PER_MINUTE;
+
+/** So is one that contradicts it within this time: a default target alone is over a minute away. */
+const CONTRADICTION_WINDOW_MS = 10 * MS_PER_MINUTE;
+
+/** Covers the error of two taps. */
+export const TAP_ALLOWANCE_SEC = 2;
+
+/** Returns the open run's latest measurement if `entry` is probably meant to replace it. */
+export function findRetakenMeasurement(
+  history: WatchHistory,
+  { reading: { referenceAt }, watchTime, shouldStartRun }: MeasurementEntry,
+): Measurement | undefined {
+  const latest = findCurrentRun(history)?.measurements.at(-1);
+  if (latest === undefined) {
+    return undefined;
+  }
+  const isSameOffset =
+    Math.abs(computeOffsetSec(watchTime, referenceAt) - latest.offsetSec) <= TAP_ALLOWANCE_SEC;
+  // Within a run the two offsets should agree. Across a reset they should differ: if they agree,
+  // the earlier one was taken after the reset too, and does not belong in the old run.
+  const isContradiction = shouldStartRun ? isSameOffset : !isSameOffset;
+  const windowMs = isContradiction ? CONTRADICTION_WINDOW_MS : RETAKE_WINDOW_MS;
+  return Math.abs(referenceAt - latest.referenceAt) < windowMs ? latest : undefined;
+}
