@@ -32,9 +32,14 @@ export function defineTable<Column extends string>(
 
   function buildInsert(rows: readonly Row<Column>[], conflictClause = ''): SqlStatement {
     const valuesSql = rows.map(() => rowSql).join(', ');
+    // A loop, because `flatMap` takes several times as long over a large import.
+    const parameters: SqlValue[] = [];
+    for (const row of rows) {
+      columns.forEach(column => parameters.push(row[column]));
+    }
     return {
       sql: `INSERT INTO ${name} (${columns.join(', ')}) VALUES ${valuesSql} ${conflictClause}`,
-      parameters: rows.flatMap(row => columns.map(column => row[column])),
+      parameters,
     };
   }
 
