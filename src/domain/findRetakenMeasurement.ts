@@ -13,10 +13,14 @@ const CONTRADICTION_WINDOW_MS = 10 * MS_PER_MINUTE;
 /** Covers the error of two taps. */
 export const TAP_ALLOWANCE_SEC = 2;
 
-/** Returns the open run's latest measurement if `entry` is probably meant to replace it. */
+/** Returns the open run's latest measurement if a new one is probably meant to replace it. */
 export function findRetakenMeasurement(
   history: WatchHistory,
-  { reading: { referenceAt }, watchTime, shouldStartRun }: MeasurementEntry,
+  {
+    reading: { referenceAt },
+    watchTime,
+    shouldStartRun,
+  }: Pick<MeasurementEntry, 'reading' | 'watchTime' | 'shouldStartRun'>,
 ): Measurement | undefined {
   const latest = findCurrentRun(history)?.measurements.at(-1);
   if (latest === undefined) {

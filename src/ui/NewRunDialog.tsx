@@ -29,7 +29,7 @@ export function NewRunDialog({ watch, onConfirmed, onCancel }: NewRunDialogProps
       title="Reset after setting the watch?"
       message={`Confirm once ${watch.name} is set. Its next measurement starts a new run, and earlier runs are kept.`}
       action={{ title: 'Start new run', onPress: endRun }}
-      saveStatus={editHistory.status}
+      mutation={editHistory}
       onCancel={onCancel}
     >
       <ReferenceTime precision="seconds" fontSize={34} />

@@ -131,6 +131,16 @@ test('a tap whose save failed is stored, with its own time, by the next Save', a
   expect(screen.getByText('Offset −197.0 s · since 7 Jan · 0 h')).toBeVisible();
 });
 
+test("a cancelled dialog's failure is not shown in the next one", async () => {
+  const phone = await renderWithoutSync();
+  await pressButtons('Diver', '+3.00 s', 'Delete measurement');
+  await failAtEachStatement(phone.database, () => pressButton('Delete'));
+
+  await pressButtons('Cancel', 'Start a new run here');
+
+  expect(screen.queryByText(/Couldn't save/)).toBeNull();
+});
+
 test('a switch whose save failed shows the stored value', async () => {
   const phone = await renderWithoutSync();
   await pressButton('Settings');

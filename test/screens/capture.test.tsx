@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTimers, flushUpdates } from '../support/advanceTimers';
+import { advanceTimers, finishBurst, flushUpdates } from '../support/advanceTimers';
 import { createTestClock } from '../support/createTestClock';
 import {
   createHistory,
@@ -106,6 +106,19 @@ describe('the target', () => {
     const phone = await renderCapture(createHistory(), { clock, settings: { autoSync: false } });
 
     await pressButton('Sync');
+    await tapAt(phone, getDayTarget(0) - 2000);
+
+    expect(screen.getByText('+2.00 s')).toBeVisible();
+  });
+
+  test('is also proposed again if that sync ends while a result is shown', async () => {
+    const clock = createTestClock({ wallClockErrorMs: -86_400_000 });
+    const phone = await renderCapture(createHistory(), { clock, responderMode: 'silent' });
+    await tapAt(phone, START_TIME);
+    phone.responder.setMode('normal');
+    await finishBurst();
+
+    await pressButton('Discard');
     await tapAt(phone, getDayTarget(0) - 2000);
 
     expect(screen.getByText('+2.00 s')).toBeVisible();
@@ -226,6 +239,18 @@ describe('the result sheet', () => {
     await pressButton('Save');
 
     expect(getButton('+2.00 s')).toHaveTextContent(/Dial up\+2\.0 s\/d crown up/);
+  });
+
+  test('keeps that correction if the measurement replaces a retaken one', async () => {
+    const phone = await renderWatchDetail(createSingleRunHistory({}, [-1, 0, 'dialUp'], [0, 32]));
+    await tapWithOffset(phone, getDayTarget(0), 2);
+
+    await pressButton(/Since last time: Dial up/);
+    await selectOption('Crown up');
+    await pressButton('Save');
+    await pressButton('Replace');
+
+    expect(getButton('+2.00 s')).toHaveTextContent(/\+2\.0 s\/d crown up/);
   });
 
   test('Discard stores nothing and allows another tap', async () => {

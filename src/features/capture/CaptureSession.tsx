@@ -51,9 +51,9 @@ export function CaptureSession({
 
   const [initialBasis] = useState(() => (batchStep ? null : readTargetBasis()));
   const [state, send] = useMachine(captureMachine, { input: { initialBasis, saveEntry } });
-  const { target, reading, hasSaveFailed } = state.context;
+  const { target, tap, hasSaveFailed } = state.context;
   const isSaved = state.matches('saved');
-  const leaveGuard = useLeaveGuard(reading !== null && !isSaved, 'Discard this measurement?');
+  const leaveGuard = useLeaveGuard(tap !== null && !isSaved, 'Discard this measurement?');
 
   useClockCorrection(() => send({ type: 'clockCorrected', basis: readTargetBasis() }));
 
@@ -103,13 +103,13 @@ export function CaptureSession({
     );
   }
 
-  const sheet = reading !== null && !state.matches('tapped') && (
+  const sheet = tap !== null && !state.matches('tapped') && (
     <ResultSheet
       history={history}
       zone={zone}
-      target={target}
-      reading={reading}
-      prediction={predictOffsetAt(reading.referenceAt)}
+      target={tap.target}
+      reading={tap.reading}
+      prediction={predictOffsetAt(tap.reading.referenceAt)}
       hasSaveFailed={hasSaveFailed}
       onSave={requestSave}
       onDiscard={() => send({ type: 'discardRequested' })}
@@ -128,7 +128,7 @@ export function CaptureSession({
       />
       <TapButton
         isArmed={state.matches('armed')}
-        onTapStart={tapReading => send({ type: 'tapStarted', reading: tapReading })}
+        onTapStart={reading => send({ type: 'tapStarted', tap: { target, reading } })}
         onTapEnd={() => send({ type: 'tapEnded' })}
         onTapCancel={() => send({ type: 'discardRequested' })}
       />

@@ -10,7 +10,13 @@ export interface TargetBasis {
   expectedOffsetSec: number;
 }
 
-export interface CaptureInput {
+interface Tap {
+  /** The target that was on screen. */
+  target: number;
+  reading: ReferenceReading;
+}
+
+interface CaptureInput {
   /** Arms the default target at once. With null, the machine stays idle until a mark is requested. */
   initialBasis: TargetBasis | null;
   saveEntry: (entry: MeasurementEntry) => Promise<void>;
@@ -20,8 +26,7 @@ interface CaptureContext extends Pick<CaptureInput, 'saveEntry'> {
   /** The watch time to tap at, in epoch ms. Null while idle. */
   target: number | null;
   hasUsedMark: boolean;
-  /** Null until the tap. */
-  reading: ReferenceReading | null;
+  tap: Tap | null;
   /** Null until Save is pressed. */
   entry: MeasurementEntry | null;
   hasSaveFailed: boolean;
@@ -31,7 +36,7 @@ type CaptureEvent =
   | { type: 'markRequested'; basis: TargetBasis }
   | { type: 'clockCorrected'; basis: TargetBasis }
   | { type: 'targetStepped'; stepMs: number }
-  | { type: 'tapStarted'; reading: ReferenceReading }
+  | { type: 'tapStarted'; tap: Tap }
   | { type: 'tapEnded' }
   | { type: 'saveRequested'; entry: MeasurementEntry; isRetake: boolean }
   | { type: 'replacementAnswered'; shouldReplacePrevious: boolean }
@@ -58,11 +63,23 @@ export const captureMachine = setup({
       initialBasis &&
       computeDefaultTarget(initialBasis.referenceAt, initialBasis.expectedOffsetSec),
     hasUsedMark: false,
-    reading: null,
+    tap: null,
     entry: null,
     hasSaveFailed: false,
   }),
   initial: 'idle',
+  on: {
+    // The target was proposed from a wrong clock, and can be hours or days out.
+    clockCorrected: {
+      guard: ({ context }) => context.target !== null,
+      actions: assign({
+        target: ({ context, event: { basis } }) =>
+          context.hasUsedMark
+            ? computeMarkTarget(basis.referenceAt, basis.expectedOffsetSec, null)
+            : computeDefaultTarget(basis.referenceAt, basis.expectedOffsetSec),
+      }),
+    },
+  },
   states: {
     idle: {
       always: { guard: ({ context }) => context.target !== null, target: 'armed' },
@@ -77,15 +94,6 @@ export const captureMachine = setup({
         markRequested: {
           actions: assign(({ context, event }) => selectMark(context, event.basis)),
         },
-        // The target was proposed from a wrong clock, and can be hours or days out.
-        clockCorrected: {
-          actions: assign({
-            target: ({ context, event: { basis } }) =>
-              context.hasUsedMark
-                ? computeMarkTarget(basis.referenceAt, basis.expectedOffsetSec, null)
-                : computeDefaultTarget(basis.referenceAt, basis.expectedOffsetSec),
-          }),
-        },
         targetStepped: {
           actions: assign({
             target: ({ context: { target }, event }) =>
@@ -94,7 +102,7 @@ export const captureMachine = setup({
         },
         tapStarted: {
           target: 'tapped',
-          actions: assign({ reading: ({ event }) => event.reading }),
+          actions: assign({ tap: ({ event }) => event.tap }),
         },
       },
     },
@@ -155,7 +163,7 @@ export const captureMachine = setup({
     },
     saved: { type: 'final' },
     discarded: {
-      entry: assign({ reading: null, entry: null, hasSaveFailed: false }),
+      entry: assign({ tap: null, entry: null, hasSaveFailed: false }),
       always: 'armed',
     },
   },

@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         variant: 'destructive',
         onPress: () => deleteAllData.mutate(undefined, { onSuccess: () => navigation.popToTop() }),
       }}
-      saveStatus={deleteAllData.status}
+      mutation={deleteAllData}
       onCancel={() => setIsConfirmingDeletion(false)}
     />
   );

@@ -36,7 +36,9 @@ export function RejectionSheet({ rejection, onDiscard, onNewRun }: RejectionShee
       <Text color="textMuted" align="center">
         {TEXTS[rejection].message}
       </Text>
-      <Button variant="secondary" title="Set the watch and start a new run" onPress={onNewRun} />
+      {rejection === 'offsetOutOfRange' && (
+        <Button variant="secondary" title="Set the watch and start a new run" onPress={onNewRun} />
+      )}
     </Sheet>
   );
 }

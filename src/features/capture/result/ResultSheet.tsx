@@ -9,8 +9,9 @@ import { RejectionSheet } from './RejectionSheet';
 import { Sheet } from './Sheet';
 import type { MeasurementEntry } from '../../../domain/addMeasurement';
 import { computeOffsetSec } from '../../../domain/computeOffsetSec';
+import { findRetakenMeasurement } from '../../../domain/findRetakenMeasurement';
 import { findTapRejection } from '../../../domain/findTapRejection';
-import { findLatestMeasurement } from '../../../domain/historyLookups';
+import { findCurrentRun, findLatestMeasurement } from '../../../domain/historyLookups';
 import type { OffsetPrediction } from '../../../domain/predictOffset';
 import { measurementFormSchema } from '../../../domain/schemas';
 import type { ReferenceReading, WatchHistory } from '../../../domain/types';
@@ -62,7 +63,12 @@ export function ResultSheet({
   const watchTime = answer?.type === 'misreadMinute' ? answer.watchTime : target;
   const offsetSec = computeOffsetSec(watchTime, reading.referenceAt);
   const shouldStartRun = zone.wasSetAgain || answer?.type === 'stoppedOrSet';
-  const previous = shouldStartRun ? undefined : prediction?.previous;
+  const isRetake =
+    findRetakenMeasurement(history, { reading, watchTime, shouldStartRun }) !== undefined;
+  // The start of the interval that just ended. A retaken measurement is its end, not its start.
+  const previous = shouldStartRun
+    ? undefined
+    : findCurrentRun(history)?.measurements.at(isRetake ? -2 : -1);
 
   const saveEntry = form.handleSubmit(fields =>
     onSave({

@@ -47,7 +47,7 @@ export function EditWatchForm({ watch }: { watch: Watch }): ReactNode {
         variant: 'destructive',
         onPress: () => deleteWatch.mutate(watch.id, { onSuccess: returnToList }),
       }}
-      saveStatus={deleteWatch.status}
+      mutation={deleteWatch}
       onCancel={() => setIsConfirmingDeletion(false)}
     />
   );

@@ -93,7 +93,7 @@ function MeasurementForm({ location }: { location: MeasurementLocation }): React
       title={`${pendingCommand.title}?`}
       message={pendingCommand.consequence}
       action={{ ...pendingCommand.confirmButton, onPress: () => executeCommand(pendingCommand) }}
-      saveStatus={commandEdit.status}
+      mutation={commandEdit}
       onCancel={() => setPendingCommand(null)}
     />
   );
