@@ -38,7 +38,16 @@ const NATIVE_SERVICE_LIBRARIES = [
   'uuid',
 ];
 
-const REACT_NATIVE_SERVICES = ['Alert', 'AppState', 'Appearance', 'Share', 'useColorScheme'];
+const REACT_NATIVE_SERVICES = [
+  'AccessibilityInfo',
+  'Alert',
+  'AppState',
+  'Appearance',
+  'BackHandler',
+  'Linking',
+  'Share',
+  'useColorScheme',
+];
 
 const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatClockTime } from '../src/domain/formatClockTime';
+import { formatMinuteOfDay } from '../src/domain/formatClockTime';
 import { MS_PER_MINUTE } from '../src/domain/timeUnits';
 import type { TimePickerProps } from '../src/services/TimePickerProps';
 
@@ -9,11 +9,7 @@ export function PreviewTimePicker({ minuteOfDay, onChange }: TimePickerProps): R
     <input
       type="time"
       aria-label="Time"
-      defaultValue={formatClockTime(minuteOfDay * MS_PER_MINUTE, {
-        utcOffsetMinutes: 0,
-        use24h: true,
-        precision: 'minutes',
-      })}
+      defaultValue={formatMinuteOfDay(minuteOfDay, true)}
       onChange={({ target }) => {
         if (target.value !== '') {
           onChange(target.valueAsNumber / MS_PER_MINUTE);

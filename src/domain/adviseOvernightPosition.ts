@@ -41,16 +41,16 @@ export function adviseOvernightPosition(positionRates: readonly PositionRate[]):
   const usableRates = positionRates.filter(
     ({ estimate }) => estimate.intervalCount >= MIN_INTERVAL_COUNT,
   );
-  const wristRate = usableRates.find(({ position }) => position === 'onWrist')?.estimate
+  const wristRateSecPerDay = usableRates.find(({ position }) => position === 'onWrist')?.estimate
     .rateSecPerDay;
   const restingRates = usableRates.filter(({ position }) => RESTING_POSITIONS.includes(position));
-  if (wristRate === undefined || restingRates.length < MIN_RESTING_POSITION_COUNT) {
+  if (wristRateSecPerDay === undefined || restingRates.length < MIN_RESTING_POSITION_COUNT) {
     return { status: 'needsData', missingIntervals: listMissingIntervals(positionRates) };
   }
   const choices = restingRates.map(({ position, estimate }) => ({
     position,
     netRateSecPerDay: roundRate(
-      (WORN_HOURS * wristRate + RESTING_HOURS * estimate.rateSecPerDay) / HOURS_PER_DAY,
+      (WORN_HOURS * wristRateSecPerDay + RESTING_HOURS * estimate.rateSecPerDay) / HOURS_PER_DAY,
     ),
   }));
   const [best, secondBest] = sort(choices, choice => Math.abs(choice.netRateSecPerDay));

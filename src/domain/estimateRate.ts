@@ -9,11 +9,11 @@ import {
 } from './intervals';
 import type { MeasurementPoint, PositionFilter } from './types';
 
-const MIN_CONFIDENCE_INTERVAL_COUNT = 3;
+const MIN_INTERVAL_COUNT_FOR_HALF_WIDTH = 3;
 
 export interface RateEstimate {
   rateSecPerDay: number;
-  /** Half of the 95% confidence interval. Null below MIN_CONFIDENCE_INTERVAL_COUNT intervals. */
+  /** Half of the 95% confidence interval. Null below MIN_INTERVAL_COUNT_FOR_HALF_WIDTH intervals. */
   halfWidthSecPerDay: number | null;
   intervalCount: number;
   totalDays: number;
@@ -37,7 +37,7 @@ export function estimateRate(intervals: readonly Interval[]): RateEstimate | nul
   );
   const degreesOfFreedom = intervalCount - 1;
   const halfWidthSecPerDay =
-    intervalCount < MIN_CONFIDENCE_INTERVAL_COUNT
+    intervalCount < MIN_INTERVAL_COUNT_FOR_HALF_WIDTH
       ? null
       : getStudentT975(degreesOfFreedom) *
         Math.sqrt(residualSumOfSquares / (degreesOfFreedom * totalDays));

@@ -8,10 +8,13 @@ test.each([
   { elapsedMs: 600_000, offsetSec: 65, shouldStartRun: false, isRetake: false },
   { elapsedMs: 120_000, offsetSec: 5, shouldStartRun: true, isRetake: true },
   { elapsedMs: 120_000, offsetSec: 0, shouldStartRun: true, isRetake: false },
-])('after +5 s: %j', ({ elapsedMs, offsetSec, shouldStartRun, isRetake }) => {
-  const entry = createEntry(START_TIME + elapsedMs, offsetSec, { shouldStartRun });
+])(
+  'isRetake is $isRetake for $offsetSec s, $elapsedMs ms after 5 s (shouldStartRun: $shouldStartRun)',
+  ({ elapsedMs, offsetSec, shouldStartRun, isRetake }) => {
+    const entry = createEntry(START_TIME + elapsedMs, offsetSec, { shouldStartRun });
 
-  expect(findRetakenMeasurement(createSingleRunHistory({}, [0, 5]), entry) !== undefined).toBe(
-    isRetake,
-  );
-});
+    expect(findRetakenMeasurement(createSingleRunHistory({}, [0, 5]), entry) !== undefined).toBe(
+      isRetake,
+    );
+  },
+);

@@ -35,6 +35,14 @@ export function formatClockTime(epochMs: number, format: ClockTimeFormat): strin
   return dayPeriod === null ? digits : `${digits} ${dayPeriod}`;
 }
 
+export function formatMinuteOfDay(minuteOfDay: number, use24h: boolean): string {
+  return formatClockTime(minuteOfDay * MS_PER_MINUTE, {
+    utcOffsetMinutes: 0,
+    use24h,
+    precision: 'minutes',
+  });
+}
+
 /** Returns "UTC+5:45" or "UTC−8". */
 export function formatUtcOffset(utcOffsetMinutes: number): string {
   const hours = Math.floor(Math.abs(utcOffsetMinutes) / MINUTES_PER_HOUR);

@@ -20,17 +20,18 @@ const drawNoise = (deviation: number) => randomNormal.source(randomSource)(0, de
 
 /** Simulates a watch with independent rate noise that is measured daily, within a 14 h window. */
 function simulateRun(intervalCount: number) {
-  const trueRate = drawUniform(-20, 20);
-  const rateDeviation = drawUniform(0.5, 2);
+  const trueRateSecPerDay = drawUniform(-20, 20);
+  const rateDeviationSecPerDay = drawUniform(0.5, 2);
   const tapDeviationSec = drawUniform(0.05, 0.3);
   const days = range(intervalCount + 1).map(day => day + drawUniform(0, 14 / 24));
   let trueOffsetSec = 0;
   const measurements = days.flatMap((day, index) => {
     const elapsedDays = index === 0 ? 0 : day - days[index - 1];
-    trueOffsetSec += trueRate * elapsedDays + drawNoise(rateDeviation * Math.sqrt(elapsedDays));
+    trueOffsetSec +=
+      trueRateSecPerDay * elapsedDays + drawNoise(rateDeviationSecPerDay * Math.sqrt(elapsedDays));
     return createReadings([day, trueOffsetSec + drawNoise(tapDeviationSec)]);
   });
-  return { trueRate, measurements };
+  return { trueRateSecPerDay, measurements };
 }
 
 function isQuestioned(errorSec: number) {
@@ -41,9 +42,9 @@ function isQuestioned(errorSec: number) {
 }
 
 function isTrueRateCovered(intervalCount: number) {
-  const { trueRate, measurements } = simulateRun(intervalCount);
+  const { trueRateSecPerDay, measurements } = simulateRun(intervalCount);
   const { rateSecPerDay, halfWidthSecPerDay } = estimateRunRate(measurements)!;
-  return Math.abs(rateSecPerDay - trueRate) <= halfWidthSecPerDay!;
+  return Math.abs(rateSecPerDay - trueRateSecPerDay) <= halfWidthSecPerDay!;
 }
 
 function measureFrequency(runTrial: () => boolean) {

@@ -121,9 +121,7 @@ export interface ClockSync {
   bootId: string | null;
 }
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-
-export type Appearance = (typeof APPEARANCES)[number];
+export type Appearance = 'system' | 'light' | 'dark';
 
 /** The rate limits behind the status tags, in s/d. */
 export interface Thresholds {

@@ -18,14 +18,17 @@ export interface KnownSync {
 }
 
 /** `time` is in epoch ms, and can be fractional. */
-export type ReferenceTime =
+export type ReferenceTimeEstimate =
   | { syncState: 'synced'; time: number; syncAgeMs: number; uncertaintyMs: number }
   | { syncState: 'unsynced'; time: number };
 
 export type SyncLevel = 'synced' | 'stale' | 'unsynced';
 
 /** Returns the reference time at the instant of `clocks`. */
-export function computeReferenceTime(sync: KnownSync | null, clocks: ClockReadings): ReferenceTime {
+export function computeReferenceTime(
+  sync: KnownSync | null,
+  clocks: ClockReadings,
+): ReferenceTimeEstimate {
   if (sync === null) {
     return { syncState: 'unsynced', time: clocks.wallClockMs };
   }
@@ -45,7 +48,7 @@ export function computeReferenceTime(sync: KnownSync | null, clocks: ClockReadin
   };
 }
 
-export function getSyncLevel(reference: ReferenceTime): SyncLevel {
+export function getSyncLevel(reference: ReferenceTimeEstimate): SyncLevel {
   if (reference.syncState === 'unsynced') {
     return 'unsynced';
   }

@@ -6,9 +6,9 @@ import type { TimeSource } from '../services/TimeSource';
 export function createClockSync(sample: NtpSample, timeSource: TimeSource): ClockSync {
   const clocks = timeSource.readClocks();
   return {
-    offsetMs: clocks.elapsedSinceBootMs + sample.clockOffsetMs - clocks.wallClockMs,
+    offsetMs: clocks.elapsedSinceBootMs + sample.bootClockOffsetMs - clocks.wallClockMs,
     roundTripMs: sample.roundTripMs,
-    syncedAt: sample.elapsedSinceBootMs + sample.clockOffsetMs,
+    syncedAt: sample.elapsedSinceBootMs + sample.bootClockOffsetMs,
     source: sample.host,
     elapsedSinceBootMs: sample.elapsedSinceBootMs,
     bootId: timeSource.getBootId(),

@@ -1,7 +1,6 @@
-import { getSyncLevel, type ReferenceTime, type SyncLevel } from './computeReferenceTime';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/timeUnits';
-
-const DISPLAY_RESOLUTION_MS = 10;
+import { getSyncLevel, type ReferenceTimeEstimate, type SyncLevel } from './computeReferenceTime';
+import { formatUncertainty } from './formatUncertainty';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/timeUnits';
 
 export interface SyncDescription {
   text: string;
@@ -10,7 +9,10 @@ export interface SyncDescription {
   level: SyncLevel;
 }
 
-export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean): SyncDescription {
+export function describeSyncStatus(
+  reference: ReferenceTimeEstimate,
+  hasFailed: boolean,
+): SyncDescription {
   if (reference.syncState === 'unsynced') {
     return {
       text: 'Unsynced – device clock',
@@ -24,15 +26,6 @@ export function describeSyncStatus(reference: ReferenceTime, hasFailed: boolean)
     failureText: hasFailed ? `Couldn't reach time server – using the sync from ${age}` : null,
     level: getSyncLevel(reference),
   };
-}
-
-/** Returns the uncertainty as it is displayed: rounded up, so that it remains a bound. */
-export function roundUncertaintyMs(uncertaintyMs: number): number {
-  return Math.ceil(uncertaintyMs / DISPLAY_RESOLUTION_MS) * DISPLAY_RESOLUTION_MS;
-}
-
-export function formatUncertainty(uncertaintyMs: number): string {
-  return `±${(roundUncertaintyMs(uncertaintyMs) / MS_PER_SECOND).toFixed(2)} s`;
 }
 
 function formatAge(ageMs: number): string {

@@ -103,7 +103,7 @@ describe('parseNtpReply', () => {
     expect(parseNtpReply(packet, NONCE)).toEqual({ status: 'rejected', reason: 'truncated' });
   });
 
-  test('throws for no byte sequence', () => {
+  test('never throws on arbitrary bytes', () => {
     const property = fc.property(fc.uint8Array({ maxLength: 200, size: 'max' }), packet => {
       // The packet's own originate timestamp, so that the checks after the nonce's are reached.
       const nonce = packet.slice(24, 32);

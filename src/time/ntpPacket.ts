@@ -43,7 +43,7 @@ export type ReplyRejection =
   /** T3 is before T2, against the order of the exchange (RFC 5905 §8). */
   | 'transmitBeforeReceive';
 
-export interface NtpReply {
+interface NtpReply {
   /** T2, in epoch ms. */
   receiveTime: number;
   /** T3, in epoch ms. */

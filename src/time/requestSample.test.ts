@@ -30,7 +30,7 @@ test('computes the clock offset and the round trip from the four timestamps', as
     status: 'sampled',
     sample: {
       host: 'ntp.test',
-      clockOffsetMs: 7960,
+      bootClockOffsetMs: 7960,
       roundTripMs: 80,
       rootDistanceMs: 0,
       elapsedSinceBootMs: 1102.5,

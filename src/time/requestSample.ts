@@ -20,14 +20,14 @@ export interface NtpServices {
 export interface NtpSample {
   host: string;
   /** The server's time in epoch ms, minus the device's `elapsedSinceBootMs`. */
-  clockOffsetMs: number;
+  bootClockOffsetMs: number;
   roundTripMs: number;
   rootDistanceMs: number;
   /** The midpoint of the exchange. */
   elapsedSinceBootMs: number;
 }
 
-export type SampleFailure =
+type SampleFailure =
   | ReplyRejection
   | 'timeout'
   | 'refused'
@@ -64,7 +64,7 @@ export async function requestSample(
   // The timestamps and formulas of RFC 5905 §8.
   const { sentAtMs: t1, receivedAtMs: t4 } = exchange;
   const { receiveTime: t2, transmitTime: t3, rootDistanceMs } = parsed.reply;
-  const clockOffsetMs = (t2 - t1 + (t3 - t4)) / 2;
+  const bootClockOffsetMs = (t2 - t1 + (t3 - t4)) / 2;
   const roundTripMs = t4 - t1 - (t3 - t2);
   if (roundTripMs < 0) {
     return { status: 'failed', reason: 'negativeRoundTrip' };
@@ -75,6 +75,12 @@ export async function requestSample(
   const elapsedSinceBootMs = (t1 + t4) / 2;
   return {
     status: 'sampled',
-    sample: { host: server.host, clockOffsetMs, roundTripMs, rootDistanceMs, elapsedSinceBootMs },
+    sample: {
+      host: server.host,
+      bootClockOffsetMs,
+      roundTripMs,
+      rootDistanceMs,
+      elapsedSinceBootMs,
+    },
   };
 }

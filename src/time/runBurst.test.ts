@@ -28,7 +28,7 @@ function startBurst(responders: NtpResponder[], signal = new AbortController().s
 /** Runs a burst to its end. Returns the error of its clock offset, or null if it failed. */
 async function measureErrorMs(responders: NtpResponder[]) {
   const [sample] = await Promise.all([startBurst(responders), advanceTimersWithUdp(12_000)]);
-  return sample && sample.clockOffsetMs - TRUE_CLOCK_OFFSET_MS;
+  return sample && sample.bootClockOffsetMs - TRUE_CLOCK_OFFSET_MS;
 }
 
 function countRequests(responders: NtpResponder[]) {

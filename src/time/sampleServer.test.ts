@@ -49,23 +49,23 @@ test('sends four requests, 2 s apart', async () => {
   expect(requests.map(([sentAtMs]) => sentAtMs)).toEqual([0, 2000, 4000, 6000]);
 });
 
-test('gives up a silent server after 5 s', async () => {
+test('returns no sample from a silent server after 5 s', async () => {
   const result = await sampleHost({ [IPV4]: 'timeout' });
 
   expect(result).toMatchObject({ hasSample: false, durationMs: 5000 });
 });
 
-test('gives up at once if both address families refuse', async () => {
+test('returns no sample at once if both address families refuse', async () => {
   const result = await sampleHost({ [IPV6]: 'refused', [IPV4]: 'refused' });
 
   expect(result).toMatchObject({ hasSample: false, durationMs: 0 });
 });
 
-test('gives up at once if the host has no address', async () => {
+test('returns no sample at once if the host has no address', async () => {
   expect(await sampleHost({})).toMatchObject({ hasSample: false, durationMs: 0 });
 });
 
-test('gives up after 5 s if host resolution hangs', async () => {
+test('returns no sample after 5 s if host resolution hangs', async () => {
   const result = await sampleHost({}, () => new Promise(() => {}));
 
   expect(result).toMatchObject({ hasSample: false, durationMs: 5000 });

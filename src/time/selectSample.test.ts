@@ -4,7 +4,7 @@ import { selectSample } from './selectSample';
 function createSample(overrides: Partial<NtpSample>): NtpSample {
   return {
     host: 'ntp.test',
-    clockOffsetMs: 0,
+    bootClockOffsetMs: 0,
     roundTripMs: 20,
     rootDistanceMs: 0,
     elapsedSinceBootMs: 0,
@@ -23,50 +23,52 @@ test("selects a lone server's sample with the lowest round trip", () => {
 });
 
 test('selects the lowest round trip among servers that agree', () => {
-  const slow = createSample({ clockOffsetMs: 12, roundTripMs: 60 });
-  const fast = createSample({ clockOffsetMs: 1, roundTripMs: 10 });
+  const slow = createSample({ bootClockOffsetMs: 12, roundTripMs: 60 });
+  const fast = createSample({ bootClockOffsetMs: 1, roundTripMs: 10 });
 
   expect(selectSample([[slow], [fast]])).toBe(fast);
 });
 
 test('excludes the fastest server if the other two disagree with it', () => {
-  const wrong = createSample({ clockOffsetMs: 400, roundTripMs: 5 });
-  const fast = createSample({ clockOffsetMs: 1, roundTripMs: 20 });
-  const slow = createSample({ clockOffsetMs: -3, roundTripMs: 60 });
+  const wrong = createSample({ bootClockOffsetMs: 400, roundTripMs: 5 });
+  const fast = createSample({ bootClockOffsetMs: 1, roundTripMs: 20 });
+  const slow = createSample({ bootClockOffsetMs: -3, roundTripMs: 60 });
 
   expect(selectSample([[wrong], [fast], [slow]])).toBe(fast);
 });
 
 test('gives a server one vote, however many samples it has', () => {
-  const first = createSample({ clockOffsetMs: 0 });
-  const second = createSample({ clockOffsetMs: 400 });
+  const first = createSample({ bootClockOffsetMs: 0 });
+  const second = createSample({ bootClockOffsetMs: 400 });
 
   expect(selectSample([[first, first, first], [second]])).toBeNull();
 });
 
 test('returns null if three servers all disagree', () => {
-  const samplesByServer = [-400, 0, 400].map(clockOffsetMs => [createSample({ clockOffsetMs })]);
+  const samplesByServer = [-400, 0, 400].map(bootClockOffsetMs => [
+    createSample({ bootClockOffsetMs }),
+  ]);
 
   expect(selectSample(samplesByServer)).toBeNull();
 });
 
 test('counts ranges that touch as agreeing', () => {
-  const first = createSample({ clockOffsetMs: 0, roundTripMs: 20 });
-  const second = createSample({ clockOffsetMs: 30, roundTripMs: 40 });
+  const first = createSample({ bootClockOffsetMs: 0, roundTripMs: 20 });
+  const second = createSample({ bootClockOffsetMs: 30, roundTripMs: 40 });
 
   expect(selectSample([[first], [second]])).toBe(first);
 });
 
 test('counts ranges 1 ms apart as disagreeing', () => {
-  const first = createSample({ clockOffsetMs: 0, roundTripMs: 20 });
-  const second = createSample({ clockOffsetMs: 31, roundTripMs: 40 });
+  const first = createSample({ bootClockOffsetMs: 0, roundTripMs: 20 });
+  const second = createSample({ bootClockOffsetMs: 31, roundTripMs: 40 });
 
   expect(selectSample([[first], [second]])).toBeNull();
 });
 
 test('widens a range by its root distance', () => {
-  const first = createSample({ clockOffsetMs: 0, roundTripMs: 20 });
-  const second = createSample({ clockOffsetMs: 31, roundTripMs: 40, rootDistanceMs: 1 });
+  const first = createSample({ bootClockOffsetMs: 0, roundTripMs: 20 });
+  const second = createSample({ bootClockOffsetMs: 31, roundTripMs: 40, rootDistanceMs: 1 });
 
   expect(selectSample([[first], [second]])).toBe(first);
 });

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import type { NtpSample } from './requestSample';
 
 /**
@@ -7,18 +9,18 @@ import type { NtpSample } from './requestSample';
 export function selectSample(samplesByServer: readonly (readonly NtpSample[])[]): NtpSample | null {
   const candidates = samplesByServer.map(findBestSample).filter(sample => sample !== null);
   const majority = candidates.filter(candidate => {
-    const agreeingCount = candidates.filter(other => doRangesOverlap(candidate, other)).length;
+    const agreeingCount = candidates.filter(other => hasRangeOverlap(candidate, other)).length;
     return agreeingCount > candidates.length / 2;
   });
   return findBestSample(majority);
 }
 
 function findBestSample(samples: readonly NtpSample[]): NtpSample | null {
-  return [...samples].sort((first, second) => first.roundTripMs - second.roundTripMs).at(0) ?? null;
+  return least(samples, sample => sample.roundTripMs) ?? null;
 }
 
-function doRangesOverlap(first: NtpSample, second: NtpSample): boolean {
-  const differenceMs = Math.abs(first.clockOffsetMs - second.clockOffsetMs);
+function hasRangeOverlap(first: NtpSample, second: NtpSample): boolean {
+  const differenceMs = Math.abs(first.bootClockOffsetMs - second.bootClockOffsetMs);
   return differenceMs <= getErrorBoundMs(first) + getErrorBoundMs(second);
 }
 

@@ -3,6 +3,7 @@ import { createActor } from 'xstate';
 import { readReferenceTime, syncMachine } from './syncMachine';
 import {
   advanceTimersWithUdp,
+  BURST_DURATION_MS,
   installFakeTimersWithUdp,
 } from '../../test/support/advanceTimersWithUdp';
 import { createNtpServices } from '../../test/support/createNtpServices';
@@ -12,7 +13,6 @@ import { type ResponderOptions, startNtpResponder } from '../../test/support/sta
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../domain/timeUnits';
 
 const FIRST_REPLY_MS = 500;
-const BURST_MS = 7500;
 
 beforeEach(installFakeTimersWithUdp);
 
@@ -49,7 +49,7 @@ test('goes from idle through syncing to synced', async () => {
   const states = new Set([getState()]);
   actor.subscribe(snapshot => states.add(snapshot.value));
 
-  await syncFor(BURST_MS);
+  await syncFor(BURST_DURATION_MS);
 
   expect([...states]).toEqual(['idle', 'syncing', 'synced']);
 });
@@ -57,7 +57,7 @@ test('goes from idle through syncing to synced', async () => {
 test('saves one record for a successful sync', async () => {
   const { saveSync, syncFor } = await startMachine();
 
-  await syncFor(BURST_MS);
+  await syncFor(BURST_DURATION_MS);
 
   expect(saveSync.mock.calls).toEqual([
     [
@@ -77,7 +77,7 @@ test('ignores a request during a sync', async () => {
   const { responders, syncFor } = await startMachine();
   await syncFor(FIRST_REPLY_MS);
 
-  await syncFor(BURST_MS);
+  await syncFor(BURST_DURATION_MS);
 
   expect(responders[0].requests).toHaveLength(4);
 });
@@ -105,14 +105,14 @@ describe('the first valid reply', () => {
   test('is discarded if the sync fails', async () => {
     const { readReference, syncFor } = await startMachine([{}, { errorMs: 400 }]);
 
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
 
     expect(readReference()).toEqual({ syncState: 'unsynced', time: START_TIME - 3000 });
   });
 
   test('replaces a stale sync at once', async () => {
     const { clock, readReference, syncFor } = await startMachine();
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
     clock.sleepFor(23 * MS_PER_HOUR);
 
     await syncFor(FIRST_REPLY_MS);
@@ -122,7 +122,7 @@ describe('the first valid reply', () => {
 
   test('does not replace a recent sync', async () => {
     const { serverClock, readReference, syncFor } = await startMachine();
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
     serverClock.driftMs = 400;
 
     await syncFor(FIRST_REPLY_MS);
@@ -134,10 +134,10 @@ describe('the first valid reply', () => {
 describe('a failure', () => {
   test('leaves the earlier sync in use', async () => {
     const { responders, getState, readReference, syncFor } = await startMachine();
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
     responders[0].setMode('silent');
 
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
 
     expect(getState()).toBe('failed');
     expect(readReference()).toMatchObject({ syncState: 'synced', time: START_TIME });
@@ -160,7 +160,7 @@ describe('a suspension during a burst', () => {
 
     clock.sleepFor(8 * MS_PER_HOUR);
     serverClock.driftMs = 300;
-    await advanceTimersWithUdp(2 * BURST_MS);
+    await advanceTimersWithUdp(2 * BURST_DURATION_MS);
 
     expect(getState()).toBe('synced');
     expect(readReference()).toMatchObject({ time: serverClock.getTime(), syncAgeMs: 0 });
@@ -172,7 +172,7 @@ describe('a suspension during a burst', () => {
 
     clock.sleepFor(8 * MS_PER_HOUR);
     responders[0].setMode('normal');
-    await advanceTimersWithUdp(2 * BURST_MS);
+    await advanceTimersWithUdp(2 * BURST_DURATION_MS);
 
     expect(getState()).toBe('synced');
   });
@@ -182,7 +182,7 @@ describe('a suspension during a burst', () => {
     await syncFor(FIRST_REPLY_MS);
 
     clock.sleepFor(30_000);
-    await advanceTimersWithUdp(2 * BURST_MS);
+    await advanceTimersWithUdp(2 * BURST_DURATION_MS);
 
     expect(responders[0].requests).toHaveLength(4);
   });
@@ -194,7 +194,7 @@ describe('an auto-sync request', () => {
     [10 * MS_PER_MINUTE + 1, 'syncing'],
   ])('%i ms after a successful sync leaves the state %s', async (elapsedMs, expectedState) => {
     const { actor, clock, getState, syncFor } = await startMachine();
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
     clock.advanceBy(elapsedMs);
 
     actor.send({ type: 'autoSyncRequested' });
@@ -207,7 +207,7 @@ describe('an auto-sync request', () => {
     [64_000, 'syncing'],
   ])('%i ms after a failed burst began leaves the state %s', async (elapsedMs, expectedState) => {
     const { actor, clock, getState, syncFor } = await startMachine([{ mode: 'silent' }]);
-    await syncFor(BURST_MS);
+    await syncFor(BURST_DURATION_MS);
     clock.advanceBy(elapsedMs);
 
     actor.send({ type: 'autoSyncRequested' });

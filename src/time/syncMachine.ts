@@ -4,7 +4,7 @@ import {
   computeReferenceTime,
   getSyncLevel,
   type KnownSync,
-  type ReferenceTime,
+  type ReferenceTimeEstimate,
 } from './computeReferenceTime';
 import { createClockSync } from './createClockSync';
 import { isFromCurrentBoot } from './isFromCurrentBoot';
@@ -49,7 +49,7 @@ type SyncEvent = BurstEvent | { type: 'syncRequested' } | { type: 'autoSyncReque
 export function readReferenceTime(
   context: SyncContext,
   clocks: ClockReadings = context.services.timeSource.readClocks(),
-): ReferenceTime {
+): ReferenceTimeEstimate {
   return computeReferenceTime(context.provisionalSync ?? context.lastSync, clocks);
 }
 

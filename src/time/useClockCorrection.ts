@@ -15,12 +15,13 @@ export function useClockCorrection(onCorrection: () => void): void {
   const notifyCorrection = useEffectEvent(onCorrection);
 
   useEffect(() => {
-    const readBootTime = (): number => clock.getTime() - timeSource.readClocks().elapsedSinceBootMs;
-    let bootTime = readBootTime();
+    const readBootClockOffsetMs = (): number =>
+      clock.getTime() - timeSource.readClocks().elapsedSinceBootMs;
+    let bootClockOffsetMs = readBootClockOffsetMs();
     const subscription = syncActor.subscribe(() => {
-      const previousBootTime = bootTime;
-      bootTime = readBootTime();
-      if (Math.abs(bootTime - previousBootTime) >= MIN_CORRECTION_MS) {
+      const previousOffsetMs = bootClockOffsetMs;
+      bootClockOffsetMs = readBootClockOffsetMs();
+      if (Math.abs(bootClockOffsetMs - previousOffsetMs) >= MIN_CORRECTION_MS) {
         notifyCorrection();
       }
     });

@@ -9,24 +9,24 @@ beforeEach(installFakeTimersWithUdp);
 
 /** Syncs at START_TIME, 5 h after the boot, and then loses the network. */
 async function syncAndGoOffline({ hasBootId = true } = {}) {
-  const device = await createHookTestPhone({ hasBootId });
-  let app = await device.launchApp(useReferenceClock);
+  const phone = await createHookTestPhone({ hasBootId });
+  let app = await phone.launchApp(useReferenceClock);
   await finishBurst();
-  device.responder.setMode('silent');
+  phone.responder.setMode('silent');
 
   return {
-    clock: device.clock,
+    clock: phone.clock,
     readTime: (touchUptimeMs?: number) => app.result.current.readTime(touchUptimeMs),
     async restartApp() {
       await app.unmountAsync();
-      app = await device.launchApp(useReferenceClock);
+      app = await phone.launchApp(useReferenceClock);
     },
   };
 }
 
 test('returns the same object before and after a sync', async () => {
-  const device = await createHookTestPhone();
-  const { result, rerenderAsync } = await device.launchApp(useReferenceClock);
+  const phone = await createHookTestPhone();
+  const { result, rerenderAsync } = await phone.launchApp(useReferenceClock);
   const clockBeforeSync = result.current;
 
   await finishBurst();
@@ -36,9 +36,9 @@ test('returns the same object before and after a sync', async () => {
 });
 
 test('reads the device clock before the first sync', async () => {
-  const device = await createHookTestPhone({ autoSync: false });
+  const phone = await createHookTestPhone({ autoSync: false });
 
-  const { result } = await device.launchApp(useReferenceClock);
+  const { result } = await phone.launchApp(useReferenceClock);
 
   expect(result.current.readTime()).toEqual({
     referenceAt: START_TIME - 3000,

@@ -8,19 +8,19 @@ beforeEach(installFakeTimersWithUdp);
 
 /** Renders a one-second tick on a synced clock, 400 ms after START_TIME. */
 async function renderTick() {
-  const device = await createHookTestPhone();
-  device.clock.advanceBy(400);
+  const phone = await createHookTestPhone();
+  phone.clock.advanceBy(400);
   const useTick = (isVisible: boolean) => useReferenceTick(1000, isVisible);
-  const { result, rerenderAsync: setVisible } = await device.launchApp(useTick, false);
+  const { result, rerenderAsync: setVisible } = await phone.launchApp(useTick, false);
   await finishBurst();
   await setVisible(true);
 
   return {
     result,
     setVisible,
-    setForeground: device.setForeground,
+    setForeground: phone.setForeground,
     async advanceTime(durationMs: number) {
-      device.clock.advanceBy(durationMs);
+      phone.clock.advanceBy(durationMs);
       await advanceTimers(durationMs);
     },
   };
@@ -37,8 +37,8 @@ test("changes on the reference clock's own boundary", async () => {
 });
 
 test('follows a new sync before the next boundary', async () => {
-  const device = await createHookTestPhone();
-  const { result } = await device.launchApp(() => useReferenceTick(1000, true));
+  const phone = await createHookTestPhone();
+  const { result } = await phone.launchApp(() => useReferenceTick(1000, true));
 
   await advanceTimers(500);
 

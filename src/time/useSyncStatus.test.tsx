@@ -9,9 +9,9 @@ import { MS_PER_HOUR } from '../domain/timeUnits';
 beforeEach(installFakeTimersWithUdp);
 
 async function renderStatus() {
-  const device = await createHookTestPhone({ autoSync: false });
-  const { result } = await device.launchApp(() => useSyncStatus(true));
-  return { ...device, result, startSync: () => act(() => result.current.startSync()) };
+  const phone = await createHookTestPhone({ autoSync: false });
+  const { result } = await phone.launchApp(() => useSyncStatus(true));
+  return { ...phone, result, startSync: () => act(() => result.current.startSync()) };
 }
 
 test('shows the first reply as synced while the burst continues', async () => {

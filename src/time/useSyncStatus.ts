@@ -6,14 +6,14 @@ import { readReferenceTime } from './syncMachine';
 import { useReferenceTick } from './useReferenceTick';
 import { MS_PER_SECOND } from '../domain/timeUnits';
 
-export interface SyncStatus extends SyncDescription {
+export interface SyncStatusResult extends SyncDescription {
   isSyncing: boolean;
   /** Starts a sync, however recent the last one is. Does nothing while one is running. */
   startSync: () => void;
 }
 
 /** Returns the sync status. While `isVisible`, it re-renders the caller each second as it ages. */
-export function useSyncStatus(isVisible: boolean): SyncStatus {
+export function useSyncStatus(isVisible: boolean): SyncStatusResult {
   const syncActor = SyncActorContext.useActorRef();
   const context = SyncActorContext.useSelector(snapshot => snapshot.context);
   const isSyncing = SyncActorContext.useSelector(snapshot => snapshot.matches('syncing'));

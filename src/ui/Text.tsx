@@ -14,7 +14,7 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: keyof Palette;
-  align?: 'center' | 'right';
+  align?: 'center';
   ref?: Ref<NativeText>;
 }
 

@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export interface TextButtonProps {
   title: string;
   onPress: () => void;
-  color?: 'accent' | 'text' | 'textMuted';
+  color?: 'accent' | 'text';
   TrailingIcon?: LucideIcon;
   isDisabled?: boolean;
   accessibilityLabel?: string;

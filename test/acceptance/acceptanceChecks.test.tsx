@@ -136,18 +136,30 @@ describe('8. New run', () => {
   });
 });
 
-test('9. Offline sync: the error appears, and the measurement has the unsynced badge', async () => {
-  const phone = await renderApp({ histories: [createHistory(DIVER)], responderMode: 'silent' });
-  await pressButton('Diver 300');
+describe('9. Offline sync', () => {
+  async function openCaptureOffline() {
+    const phone = await renderApp({ histories: [createHistory(DIVER)], responderMode: 'silent' });
+    await pressButton('Diver 300');
+    await pressButton('Measure');
+    await finishBurst();
+    return phone;
+  }
 
-  await pressButton('Measure');
-  await finishBurst();
-  expect(screen.getByText("Couldn't reach time server – using device clock")).toBeVisible();
-  await tapAt(phone, getDayTarget(0));
-  await pressButton('Save');
+  test('the error message appears', async () => {
+    await openCaptureOffline();
 
-  // The device clock is 3 s slow.
-  expect(getButton('+3.00 s')).toHaveTextContent(/Unsynced/);
+    expect(screen.getByText("Couldn't reach time server – using device clock")).toBeVisible();
+  });
+
+  test('the saved measurement has the unsynced badge', async () => {
+    const phone = await openCaptureOffline();
+
+    await tapAt(phone, getDayTarget(0));
+    await pressButton('Save');
+
+    // The device clock is 3 s slow.
+    expect(getButton('+3.00 s')).toHaveTextContent(/Unsynced/);
+  });
 });
 
 describe('10. Dark mode', () => {
@@ -208,21 +220,35 @@ describe('10. Dark mode', () => {
   });
 });
 
-test('11. Delete watch: its card disappears, and the export has none of its rows', async () => {
+describe('11. Delete watch', () => {
   const diver = createSingleRunHistory(DIVER, [-1, 0], [0, 2]);
-  const phone = await renderApp({ histories: [diver, createHistory({ name: 'Field' })] });
 
-  await pressButton('Diver 300');
-  await pressButton('Edit');
-  await pressButton('Delete watch');
-  await pressButton('Delete');
+  async function deleteDiver() {
+    const phone = await renderApp({ histories: [diver, createHistory({ name: 'Field' })] });
+    await pressButton('Diver 300');
+    await pressButton('Edit');
+    await pressButton('Delete watch');
+    await pressButton('Delete');
+    return phone;
+  }
 
-  expect(screen.queryByText('Diver 300')).toBeNull();
-  await pressButton('Settings');
-  await pressButton('Export all data as CSV');
-  const [{ text }] = phone.services.files.shareFile.mock.calls[0];
-  expect(text).toContain('Field');
-  expect(text).not.toContain(diver.watch.id);
+  test('its card disappears', async () => {
+    await deleteDiver();
+
+    expect(getButton('Field')).toBeVisible();
+    expect(screen.queryByText('Diver 300')).toBeNull();
+  });
+
+  test('the export has none of its rows', async () => {
+    const phone = await deleteDiver();
+
+    await pressButton('Settings');
+    await pressButton('Export all data as CSV');
+
+    const [{ text }] = phone.services.files.shareFile.mock.calls[0];
+    expect(text).toContain('Field');
+    expect(text).not.toContain(diver.watch.id);
+  });
 });
 
 describe('12. Note', () => {

@@ -43,17 +43,17 @@ export async function startChronyd(offsetSec: number) {
   let log = '';
   child.stderr.on('data', chunk => (log += chunk));
 
-  async function stop() {
+  async function stopServer() {
     child.kill();
     await exit;
     await rm(directory, { recursive: true });
   }
 
   if (!(await waitForReply(server)) || log.includes('cannot be preloaded')) {
-    await stop();
+    await stopServer();
     throw new Error(`chronyd did not start with libfaketime:\n${log}`);
   }
-  return { server, stop };
+  return { server, stopServer };
 }
 
 async function findFreeEndpoint() {

@@ -4,7 +4,7 @@ import { runSync } from '../../dev/ntp/runSync';
 /** Returns the result of a sync with a chronyd that is `offsetSec` ahead of the computer. */
 async function syncWithChronyd(offsetSec: number) {
   const chronyd = await startChronyd(offsetSec);
-  const readings = await runSync([chronyd.server]).finally(chronyd.stop);
+  const readings = await runSync([chronyd.server]).finally(chronyd.stopServer);
   if (readings === null) {
     throw new Error('The sync with chronyd failed');
   }

@@ -89,55 +89,57 @@ async function applyStep(
   }
 }
 
-/** Returns, for each step, the history that the app then shows and the one that it has stored. */
-async function runSequence(steps: Step[]) {
+/** Returns a new watch's history, and the history after each of `steps`. */
+async function applySteps(steps: Step[]) {
   const states = [createHistory({ name: 'Diver' })];
-  const storedStates = [...states];
-  const database = await createSeededDatabase(states);
   let time = START_TIME;
   for (const step of steps) {
     time += step.elapsedMs;
-    const after = await applyStep(states, step, time);
-    await writeHistoryChanges(database, [{ before: states.at(-1)!, after }]);
-    states.push(after);
-    storedStates.push(await readHistory(database, after.watch.id));
+    states.push(await applyStep(states, step, time));
   }
-  return { database, states, storedStates };
+  return states;
 }
 
 function checkSequences(
   numRuns: number,
-  checkResult: (result: Awaited<ReturnType<typeof runSequence>>) => void | Promise<void>,
+  checkStates: (states: WatchHistory[]) => void | Promise<void>,
 ) {
   return fc.assert(
-    fc.asyncProperty(sequenceArbitrary, async steps => checkResult(await runSequence(steps))),
+    fc.asyncProperty(sequenceArbitrary, async steps => checkStates(await applySteps(steps))),
     { seed: 1, numRuns },
   );
 }
 
-test('a watch has at most one open run', () =>
-  checkSequences(100, ({ storedStates }) => {
-    for (const { runs } of storedStates) {
-      expect(runs.filter(({ run }) => run.endedAt === null).length).toBeLessThanOrEqual(1);
-    }
+test("only a watch's newest run can be open", () =>
+  checkSequences(100, states => {
+    const olderRuns = states.flatMap(({ runs }) => runs.slice(0, -1));
+
+    expect(olderRuns.filter(({ run }) => run.endedAt === null)).toEqual([]);
   }));
 
 test('no run is empty', () =>
-  checkSequences(100, ({ storedStates }) => {
-    const runs = storedStates.flatMap(history => history.runs);
+  checkSequences(100, states => {
+    const runs = states.flatMap(history => history.runs);
 
     expect(runs.filter(({ measurements }) => measurements.length === 0)).toEqual([]);
   }));
 
-test('what the app shows is what it has stored', () =>
-  checkSequences(100, ({ states, storedStates }) => {
-    expect(storedStates).toEqual(states);
+test('storing each difference keeps the database equal to the history', () =>
+  checkSequences(100, async ([initialState, ...laterStates]) => {
+    const database = await createSeededDatabase([initialState]);
+    let before = initialState;
+    for (const after of laterStates) {
+      await writeHistoryChanges(database, [{ before, after }]);
+
+      expect(await readHistory(database, after.watch.id)).toEqual(after);
+      before = after;
+    }
   }));
 
 test('no screen has NaN or Infinity in its text or its geometry', () =>
-  checkSequences(12, async ({ database, states }) => {
+  checkSequences(12, async states => {
     fc.pre(states.at(-1)!.runs.at(-1)?.run.endedAt === null);
-    await renderApp({ database, responderMode: 'silent' });
+    await renderApp({ histories: states.slice(-1), responderMode: 'silent' });
 
     await openTab('Compare');
     await pressButton('Diver');

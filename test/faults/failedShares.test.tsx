@@ -17,7 +17,7 @@ async function exportWith(shareFile: () => Promise<void>) {
   return phone;
 }
 
-test('a cancelled export shows no error and can be repeated', async () => {
+test('an export whose share sheet closes, cancelled or not, shows no error and can be repeated', async () => {
   await exportWith(() => Promise.resolve());
 
   expect(screen.queryByRole('alert')).toBeNull();

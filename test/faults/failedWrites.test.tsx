@@ -36,23 +36,33 @@ async function openImportPreview({ services }: TestPhone) {
 }
 
 const FORMS = [
-  { name: 'a new watch', open: () => pressButtons('Add watch'), field: 'Name', button: 'Save' },
-  { name: 'a watch', open: () => pressButtons('Diver', 'Edit'), field: 'Maker', button: 'Save' },
-  { name: 'a tap', open: tapAfterStop, field: 'Note', button: 'Save' },
-  { name: 'a note', open: () => pressButtons('Diver', '+3.00 s'), field: 'Note', button: 'Save' },
+  { name: 'a new watch', openForm: () => pressButtons('Add watch'), field: 'Name', button: 'Save' },
+  {
+    name: 'a watch',
+    openForm: () => pressButtons('Diver', 'Edit'),
+    field: 'Maker',
+    button: 'Save',
+  },
+  { name: 'a tap', openForm: tapAfterStop, field: 'Note', button: 'Save' },
+  {
+    name: 'a note',
+    openForm: () => pressButtons('Diver', '+3.00 s'),
+    field: 'Note',
+    button: 'Save',
+  },
   {
     name: 'a run name',
-    open: () => pressButtons('Diver', 'Current run', 'Rename Run 1'),
+    openForm: () => pressButtons('Diver', 'Current run', 'Rename Run 1'),
     field: 'Run name',
     button: 'Save',
   },
   {
     name: 'a threshold',
-    open: () => pressButtons('Settings', 'Thresholds'),
+    openForm: () => pressButtons('Settings', 'Thresholds'),
     field: 'Fair threshold (s/d)',
     button: 'Save',
   },
-  { name: 'an import', open: openImportPreview, field: 'Watch name', button: 'Import' },
+  { name: 'an import', openForm: openImportPreview, field: 'Watch name', button: 'Import' },
 ];
 
 const CONFIRMATIONS = [
@@ -85,9 +95,9 @@ async function failAtEachStatement(database: Database, attemptWrite: () => Promi
 
 test.each(FORMS)(
   'a failure to save $name changes nothing and keeps the input',
-  async ({ open, field, button }) => {
+  async ({ openForm, field, button }) => {
     const phone = await renderWithoutSync();
-    await open(phone);
+    await openForm(phone);
     await typeText(field, TYPED_TEXT);
     await advanceTimers(1000);
     await flushUpdates();

@@ -153,7 +153,7 @@ describe('the tap', () => {
     expect(screen.getByText('+1.00 s')).toBeVisible();
   });
 
-  test('is void if the system takes the touch over', async () => {
+  test('is discarded if the system cancels the touch', async () => {
     await renderCapture();
     const tapButton = getButton('Tap');
 

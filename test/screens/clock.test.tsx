@@ -53,7 +53,7 @@ test('the screen stays awake until another tab opens', async () => {
 });
 
 describe('ticking', () => {
-  test('does not run double after background and resume', async () => {
+  test('starts no second timer after background and resume', async () => {
     const phone = await renderClock();
     const initialReadCount = await countClockReads(phone);
 

@@ -1,15 +1,14 @@
 import { act } from '@testing-library/react-native';
 
-import { advanceTimersWithUdp } from './advanceTimersWithUdp';
+import { advanceTimersWithUdp, BURST_DURATION_MS } from './advanceTimersWithUdp';
 
 /** Advances fake timers inside `act`. The test clock does not move. */
 export function advanceTimers(durationMs: number) {
   return act(() => advanceTimersWithUdp(durationMs));
 }
 
-/** Lets a burst with one server run to its end, whether or not the server answers. */
 export function finishBurst() {
-  return advanceTimers(7500);
+  return advanceTimers(BURST_DURATION_MS);
 }
 
 /** Lets queries, NTP replies and renders finish. Each round can start work for the next. */

@@ -1,5 +1,8 @@
 const STEP_MS = 50;
 
+/** Long enough for a burst to end, whether or not its servers answer. */
+export const BURST_DURATION_MS = 7500;
+
 /** Fakes Jest's timers, except what UDP sockets need. */
 export function installFakeTimersWithUdp() {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'performance'] });

@@ -1,4 +1,5 @@
 import type { MeasurementEntry } from '../../src/domain/addMeasurement';
+import { createDefaultSettings } from '../../src/domain/createDefaultSettings';
 import type {
   Measurement,
   Position,
@@ -12,6 +13,9 @@ import type {
 
 /** The instant at which tests start: Thursday 7 January 2027, 10:13:42 UTC. */
 export const START_TIME = Date.parse('2027-01-07T10:13:42.000Z');
+
+/** From START_TIME to its default target, 10:15:00. */
+export const DEFAULT_TARGET_DELAY_MS = 78_000;
 
 let idCount = 0;
 
@@ -103,19 +107,7 @@ function createRunHistory(watchId: string, overrides: RunOverrides, isOpen: bool
 }
 
 export function createSettings(overrides: Partial<Settings> = {}): Settings {
-  return {
-    appearance: 'system',
-    use24h: true,
-    goodThreshold: 6,
-    fairThreshold: 15,
-    serviceThreshold: 30,
-    autoSync: true,
-    lastPosition: 'onWrist',
-    isMinutePulseEnabled: false,
-    isReminderEnabled: false,
-    reminderMinuteOfDay: 480,
-    ...overrides,
-  };
+  return { ...createDefaultSettings(true), ...overrides };
 }
 
 /** Returns the instant `dayCount` days after START_TIME. A negative count is in the past. */
@@ -125,7 +117,7 @@ export function getDayTime(dayCount: number) {
 
 /** Returns 10:15:00 on the day `dayCount` days after START_TIME: the default target at 10:13:42. */
 export function getDayTarget(dayCount: number) {
-  return getDayTime(dayCount) + 78_000;
+  return getDayTime(dayCount) + DEFAULT_TARGET_DELAY_MS;
 }
 
 /** A measurement's day relative to START_TIME, its offset and, optionally, its position. */

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from './advanceTimers';
 import type { TestPhone } from './createTestPhone';
+import { DEFAULT_TARGET_DELAY_MS } from './factories';
 import { resumeAt } from './renderApp';
 
 type Name = string | RegExp;
@@ -46,7 +47,7 @@ export async function tapAt({ clock }: TestPhone, time: number, handlerDelayMs =
 
 /** From Watch detail, opens capture at a time at which the whole minute `target` is the default. */
 export async function openCaptureBefore(phone: TestPhone, target: number) {
-  await resumeAt(phone, target - 78_000);
+  await resumeAt(phone, target - DEFAULT_TARGET_DELAY_MS);
   await pressButton('Measure');
 }
 

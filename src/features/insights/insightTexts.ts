@@ -13,7 +13,7 @@ export function describeTolerance(estimate: RateEstimate, tolerance: Tolerance):
       return `Inside its tolerance of ${range}${caveat}.`;
     case 'outside':
       return `Outside its tolerance of ${range}${caveat}.`;
-    case 'tooClose':
+    case 'inconclusive':
       return `Too close to tell: the ± crosses a limit of its tolerance of ${range}.`;
   }
 }

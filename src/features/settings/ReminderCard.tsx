@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useReminderStatus } from './ReminderScheduler';
-import { formatClockTime } from '../../domain/formatClockTime';
-import { MS_PER_MINUTE } from '../../domain/timeUnits';
+import { formatMinuteOfDay } from '../../domain/formatClockTime';
 import type { Settings } from '../../domain/types';
 import { useSettings } from '../../queries/useSettings';
 import { useServices } from '../../services/ServicesContext';
@@ -28,11 +27,6 @@ export function ReminderCard({
     onSuccess: isGranted => onChange({ isReminderEnabled: isGranted }),
   });
   const isDenied = permissionRequest.data === false || reminderStatus === 'denied';
-  const timeText = formatClockTime(reminderMinuteOfDay * MS_PER_MINUTE, {
-    utcOffsetMinutes: 0,
-    use24h,
-    precision: 'minutes',
-  });
 
   function setReminderEnabled(isEnabled: boolean): void {
     if (isEnabled) {
@@ -53,7 +47,7 @@ export function ReminderCard({
       {isReminderEnabled && (
         <ValueRow
           title="Reminder time"
-          value={timeText}
+          value={formatMinuteOfDay(reminderMinuteOfDay, use24h)}
           onPress={() => setIsPickingTime(!isPickingTime)}
         />
       )}

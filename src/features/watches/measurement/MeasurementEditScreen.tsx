@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 
 import {
   createDeleteCommand,
-  createRunCommand,
+  createSplitOrJoinCommand,
   type MeasurementCommand,
 } from './measurementCommands';
 import { MeasurementTimes } from './MeasurementTimes';
@@ -60,7 +60,7 @@ function MeasurementForm({ location }: { location: MeasurementLocation }): React
   const editHistory = useEditHistory(watchId);
   const commandEdit = useEditHistory(watchId);
   const [pendingCommand, setPendingCommand] = useState<MeasurementCommand | null>(null);
-  const runCommand = createRunCommand(location, () => random.createUuid());
+  const splitOrJoinCommand = createSplitOrJoinCommand(location, () => random.createUuid());
   const deleteCommand = createDeleteCommand(location);
 
   const saveChanges = form.handleSubmit(changes =>
@@ -113,11 +113,11 @@ function MeasurementForm({ location }: { location: MeasurementLocation }): React
         onChange={selectPosition}
       />
       <FormTextField control={form.control} name="note" label="Note" multiline />
-      {runCommand && (
+      {splitOrJoinCommand && (
         <Button
           variant="secondary"
-          title={runCommand.title}
-          onPress={() => confirmWithChanges(runCommand)}
+          title={splitOrJoinCommand.title}
+          onPress={() => confirmWithChanges(splitOrJoinCommand)}
         />
       )}
       <Button

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatOffset } from '../../../domain/numberFormats';
 import { MS_PER_SECOND } from '../../../domain/timeUnits';
 import type { Measurement } from '../../../domain/types';
-import { formatUncertainty } from '../../../time/describeSyncStatus';
+import { formatUncertainty } from '../../../time/formatUncertainty';
 import { Card } from '../../../ui/Card';
 import { useDateFormatter } from '../../../ui/DateFormatterContext';
 import { Text } from '../../../ui/Text';

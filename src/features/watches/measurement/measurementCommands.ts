@@ -13,7 +13,7 @@ export interface MeasurementCommand {
 }
 
 /** Returns a join for a run's first measurement, a split for the others, and null for a watch's first. */
-export function createRunCommand(
+export function createSplitOrJoinCommand(
   { measurement, measurementIndex, runHistory: { run }, previousRun }: MeasurementLocation,
   createId: () => string,
 ): MeasurementCommand | null {
