@@ -1,8 +1,8 @@
 import { bisectRight, sort } from 'd3-array';
 
+import type { MeasurementMatches } from './matchMeasurements';
 import { groupByKey } from '../../domain/groupByKey';
 import { getLastMeasurement } from '../../domain/historyLookups';
-import { MS_PER_SECOND } from '../../domain/timeUnits';
 import type { Measurement, RunHistory } from '../../domain/types';
 
 /** New measurements of one imported run that stay together, oldest first. */
@@ -19,28 +19,21 @@ export interface RunPart {
 export function createRunPartitioner(
   storedRuns: readonly RunHistory[],
   storedMeasurementIds: ReadonlySet<string>,
+  matches: MeasurementMatches,
 ): (importedRun: RunHistory) => RunPart[] {
   const sortedRuns = sort(storedRuns, getStartTime);
   const startTimes = sortedRuns.map(getStartTime);
-  const storedBySecond = groupByKey(
-    storedRuns.flatMap(({ measurements }) => measurements),
-    getReferenceSecond,
-  );
 
   function isNew(measurement: Measurement): boolean {
-    return (
-      !storedMeasurementIds.has(measurement.id) &&
-      !storedBySecond.has(getReferenceSecond(measurement))
-    );
+    return !storedMeasurementIds.has(measurement.id) && !matches.has(measurement);
   }
 
-  /** A stored run is the same run as `importedRun` if it has its ID or one of its readings. */
+  /** A stored run is the same run as `importedRun` if it has its ID or an equal measurement. */
   function findSameRunIds({ run, measurements }: RunHistory): Set<string> {
     const sharedMeasurements = measurements.flatMap(
       measurement =>
-        storedBySecond
-          .get(getReferenceSecond(measurement))
-          ?.filter(({ offsetSec }) => offsetSec === measurement.offsetSec) ?? [],
+        matches.get(measurement)?.filter(({ offsetSec }) => offsetSec === measurement.offsetSec) ??
+        [],
     );
     return new Set([run.id, ...sharedMeasurements.map(({ runId }) => runId)]);
   }
@@ -85,8 +78,4 @@ function isInsideRun(referenceAt: number, storedRun: RunHistory, importedRun: Ru
 
 function getStartTime({ measurements }: RunHistory): number {
   return measurements[0].referenceAt;
-}
-
-function getReferenceSecond({ referenceAt }: Measurement): number {
-  return Math.floor(referenceAt / MS_PER_SECOND);
 }

@@ -1,7 +1,7 @@
 import { mergeHistories } from './mergeHistories';
 import { createSeededDatabase } from '../../../test/support/createTestDatabase';
 import { createHistory, getDayTime, type RunOverrides } from '../../../test/support/factories';
-import { IMPORT_CONTEXT, listRunOffsets } from '../../../test/support/importFiles';
+import { IMPORT_CONTEXT, listRunOffsets, readContents } from '../../../test/support/importFiles';
 import type { WatchHistory } from '../../domain/types';
 import { readAllHistories } from '../../storage/historyReads';
 import { writeHistoryChanges } from '../../storage/historyWrites';
@@ -14,7 +14,7 @@ async function importHistories(stored: WatchHistory[], imported: WatchHistory[])
 }
 
 /** Each measurement's offset is its day, so that `listRunOffsets` shows where it went. */
-function describeRun(days: number[], overrides: Partial<RunOverrides> = {}): RunOverrides {
+function createRunOverrides(days: number[], overrides: Partial<RunOverrides> = {}): RunOverrides {
   const measurements = days.map(day => ({ referenceAt: getDayTime(day), offsetSec: day }));
   return { measurements, ...overrides };
 }
@@ -23,7 +23,7 @@ function describeRun(days: number[], overrides: Partial<RunOverrides> = {}): Run
 function createPilot(...runDays: number[][]) {
   return createHistory(
     { name: 'Pilot' },
-    runDays.map(days => describeRun(days)),
+    runDays.map(days => createRunOverrides(days)),
   );
 }
 
@@ -31,7 +31,7 @@ function createPilot(...runDays: number[][]) {
 function createSnapshot(daysByRunId: Record<string, number[]>) {
   const runs = Object.entries(daysByRunId).map(([id, days]) => ({
     id,
-    measurements: describeRun(days).measurements.map(fields => ({
+    measurements: createRunOverrides(days).measurements.map(fields => ({
       ...fields,
       id: `day-${fields.offsetSec}`,
     })),
@@ -177,7 +177,7 @@ describe('history without shared IDs', () => {
 
   test('continues a run from a spreadsheet that has grown since its import', async () => {
     const endedAt = new Date(getDayTime(2)).toISOString();
-    const stored = createHistory({ name: 'Pilot' }, [describeRun([1, 2], { endedAt })]);
+    const stored = createHistory({ name: 'Pilot' }, [createRunOverrides([1, 2], { endedAt })]);
 
     const result = await importHistories([stored], [createPilot([1, 2, 3])]);
 
@@ -187,10 +187,37 @@ describe('history without shared IDs', () => {
 
   test("keeps the resets in history between a run's last measurement and its end", async () => {
     const endedAt = new Date(getDayTime(9)).toISOString();
-    const stored = createHistory({ name: 'Pilot' }, [describeRun([1], { endedAt })]);
+    const stored = createHistory({ name: 'Pilot' }, [createRunOverrides([1], { endedAt })]);
 
     const result = await importHistories([stored], [createPilot([3, 4], [5, 6])]);
 
     expect(listRunOffsets(result)).toEqual([[1], [3, 4], [5, 6]]);
+  });
+});
+
+describe('a spreadsheet that was imported before', () => {
+  // The first date is between the clock changes of the US and of Europe.
+  const TEXT = 'Date,Offset,Reset\n2026-03-28,0,\n2026-03-30,8,';
+
+  test.each(['America/Los_Angeles', 'Europe/London', 'Asia/Kolkata'])(
+    'adds nothing after travel from Berlin to %s',
+    async timeZone => {
+      const stored = await readContents(TEXT, { timeZone: 'Europe/Berlin' });
+      const imported = await readContents(TEXT, { timeZone });
+
+      expect(mergeHistories(stored.histories, imported.histories, () => 'id')).toEqual([]);
+    },
+  );
+
+  test('adds a reset that has the time of the last stored row', async () => {
+    const stored = await readContents(TEXT);
+    const imported = await readContents(`${TEXT}\n2026-03-30,0,x\n2026-03-31,4,`);
+
+    const result = await importHistories(stored.histories, imported.histories);
+
+    expect(listRunOffsets(result)).toEqual([
+      [0, 8],
+      [0, 4],
+    ]);
   });
 });

@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 
 import { createRunPartitioner } from './createRunPartitioner';
+import { matchMeasurements } from './matchMeasurements';
 import { matchWatches } from './matchWatches';
 import { formatIsoDateTime } from '../../domain/formatIsoDateTime';
 import { getLastMeasurement } from '../../domain/historyLookups';
@@ -53,7 +54,8 @@ function mergeRuns(
   importedRuns: readonly RunHistory[],
   { storedMeasurementIds, reserveRunId }: IdRegistry,
 ): WatchHistory {
-  const partitionRun = createRunPartitioner(history.runs, storedMeasurementIds);
+  const matches = matchMeasurements(history.runs, importedRuns);
+  const partitionRun = createRunPartitioner(history.runs, storedMeasurementIds, matches);
   const changedRuns = new Map<string, RunHistory>();
   let lastChangedRunId;
   for (const importedRun of importedRuns) {
