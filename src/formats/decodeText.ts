@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
-import { quoteCell } from './createRowReporter';
+import { quoteCell } from './cells/cellMessages';
 
 /** chardet takes about 0.5 s per MB, so it gets two blocks and not the whole file. */
 const BLOCK_SIZE_BYTES = 4096;

@@ -1,7 +1,8 @@
+import { quoteCell } from './cellMessages';
 import { foldKeyword } from './textNormalization';
 import { POSITION_LABELS } from '../../domain/positionLabels';
 import { type Position, POSITIONS } from '../../domain/types';
-import { quoteCell, type RowReporter } from '../createRowReporter';
+import type { RowReporter } from '../createRowReporter';
 
 /** Folded spellings besides the app's own. A numeral is the one on top, with the crown at 3. */
 const SYNONYMS: Record<Position, readonly string[]> = {

@@ -3,10 +3,11 @@ import { unescapeText } from './textEscaping';
 import { formatIsoDateTime } from '../../domain/formatIsoDateTime';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { IsoDateTime } from '../../domain/types';
+import { quoteCell } from '../cells/cellMessages';
 import { limitText } from '../cells/limitText';
 import { type DateOrder, parseDateTime } from '../cells/parseDateTime';
 import { foldValue } from '../cells/textNormalization';
-import { quoteCell, type RowReporter } from '../createRowReporter';
+import type { RowReporter } from '../createRowReporter';
 import { getCell } from '../table/tableColumns';
 
 /** One row of an export, with what is needed to read its cells. */

@@ -14,9 +14,9 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { formatOffset } from '../../domain/numberFormats';
 import { MS_PER_SECOND } from '../../domain/timeUnits';
 import type { Measurement, SyncState } from '../../domain/types';
+import { describeUnreadableCell, quoteCell } from '../cells/cellMessages';
 import { readPosition } from '../cells/readPosition';
 import { foldKeyword } from '../cells/textNormalization';
-import { describeUnreadableCell, quoteCell } from '../createRowReporter';
 import { findOffsetProblem } from '../rangeChecks';
 
 /**

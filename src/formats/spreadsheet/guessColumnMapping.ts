@@ -1,4 +1,5 @@
-import { type ColumnField, type ColumnMapping, listMatchingColumns } from './columnMapping';
+import type { ColumnField, ColumnMapping } from './columnMapping';
+import { listMatchingColumns } from './headerMatching';
 import { isDateCell, parseTimeCell } from '../cells/parseDateTime';
 import type { Table } from '../table/parseTable';
 import { listSampleCells } from '../table/tableColumns';

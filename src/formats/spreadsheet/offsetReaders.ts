@@ -1,8 +1,9 @@
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/timeUnits';
+import { describeUnreadableCell, quoteCell } from '../cells/cellMessages';
 import type { OffsetParser } from '../cells/createOffsetParser';
 import { parseTimeCell } from '../cells/parseDateTime';
 import type { TimeOfDay } from '../cells/parseTimeOfDay';
-import { describeUnreadableCell, quoteCell, type RowReporter } from '../createRowReporter';
+import type { RowReporter } from '../createRowReporter';
 import { findOffsetProblem } from '../rangeChecks';
 
 // Each reader returns the offset in ms, or reports why it cannot and returns null.

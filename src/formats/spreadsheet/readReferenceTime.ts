@@ -1,9 +1,10 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/timeUnits';
 import { convertFromLocalTime } from '../../domain/timeZones';
+import { describeUnreadableCell } from '../cells/cellMessages';
 import { type DateOrder, parseDateTime, parseTimeCell } from '../cells/parseDateTime';
 import { parseUtcOffset, type TimeOfDay } from '../cells/parseTimeOfDay';
 import { foldText } from '../cells/textNormalization';
-import { describeUnreadableCell, type RowReporter } from '../createRowReporter';
+import type { RowReporter } from '../createRowReporter';
 import type { ImportContext } from '../importTypes';
 import { findDateProblem } from '../rangeChecks';
 import { isFilled } from '../table/tableColumns';

@@ -1,13 +1,14 @@
 import { readOffsetCell, readWatchTimeCell } from './offsetReaders';
 import { findHeaderUtcOffset, readReferenceTime } from './readReferenceTime';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
+import { quoteCell } from '../cells/cellMessages';
 import { createOffsetParser } from '../cells/createOffsetParser';
 import { limitText } from '../cells/limitText';
 import { parseBoolean } from '../cells/parseBoolean';
 import type { DateOrder } from '../cells/parseDateTime';
 import { readPosition } from '../cells/readPosition';
 import { cleanText, foldKeyword } from '../cells/textNormalization';
-import { createRowReporter, quoteCell, type RowReporter } from '../createRowReporter';
+import { createRowReporter, type RowReporter } from '../createRowReporter';
 import type { ForeignRow } from '../foreignHistories';
 import type { ImportContext, ImportOptions, RowNotice } from '../importTypes';
 import type { Table } from '../table/parseTable';

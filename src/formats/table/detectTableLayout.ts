@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { isFilled } from './tableColumns';
 import { isDateCell } from '../cells/parseDateTime';
-import { countKnownHeaders } from '../spreadsheet/columnMapping';
+import { countKnownHeaders } from '../spreadsheet/headerMatching';
 
 /** The first one wins a tie. A comma is last because it also occurs inside numbers and dates. */
 const DELIMITERS = ['\t', ';', '|', ','];

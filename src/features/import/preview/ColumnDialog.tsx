@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { quoteCell } from '../../../formats/createRowReporter';
+import { quoteCell } from '../../../formats/cells/cellMessages';
 import type { ColumnField } from '../../../formats/spreadsheet/columnMapping';
 import type { Table } from '../../../formats/table/parseTable';
 import { getColumnName, listSampleCells } from '../../../formats/table/tableColumns';
