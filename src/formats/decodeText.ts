@@ -4,7 +4,13 @@ import { detect } from 'chardet';
 import { quoteCell } from './cells/cellMessages';
 
 /** chardet takes about 0.5 s per MB, so it gets two blocks and not the whole file. */
-const BLOCK_SIZE_BYTES = 4096;
+const BLOCK_SIZE_BYTES = 2048;
+
+/**
+ * chardet 2.2 is certain of UTF-8 only from four multi-byte characters on, and can rank Windows-1252
+ * above valid UTF-8 with fewer. Remove the repetition when it no longer does.
+ */
+const SAMPLE_REPEAT_COUNT = 4;
 
 const MAX_ASCII_BYTE = 0x7f;
 
@@ -17,7 +23,7 @@ export interface DecodedText {
 
 export function decodeText(bytes: Uint8Array): DecodedText {
   const sample = selectSample(bytes);
-  const encoding = normalizeEncoding(detect(sample) ?? '') ?? 'utf-8';
+  const encoding = normalizeEncoding(detect(repeatSample(sample)) ?? '') ?? 'utf-8';
   const uncertainWord = encoding.startsWith('utf')
     ? undefined
     : legacyHookDecode(sample, encoding)
@@ -36,5 +42,16 @@ export function decodeText(bytes: Uint8Array): DecodedText {
 function selectSample(bytes: Uint8Array): Uint8Array {
   const byteIndex = bytes.findIndex(byte => byte > MAX_ASCII_BYTE);
   const startIndex = byteIndex - (byteIndex % BLOCK_SIZE_BYTES);
-  return bytes.subarray(startIndex, startIndex + 2 * BLOCK_SIZE_BYTES);
+  let endIndex = startIndex + 2 * BLOCK_SIZE_BYTES;
+  // Ending before an ASCII byte splits no UTF-8 character.
+  while (endIndex > startIndex && bytes[endIndex] > MAX_ASCII_BYTE) {
+    endIndex -= 1;
+  }
+  return bytes.subarray(startIndex, endIndex);
+}
+
+function repeatSample(sample: Uint8Array): Uint8Array {
+  return new Uint8Array(sample.length * SAMPLE_REPEAT_COUNT).map(
+    (_, index) => sample[index % sample.length],
+  );
 }

@@ -37,6 +37,22 @@ test.each([
   expect(await parseImportFile(createPickedFile(content))).toMatchObject({ encodingWarning });
 });
 
+test('decodes UTF-8 with one accent among English words', async () => {
+  const { histories } = await readContents(
+    'Watch,Date,Offset,Note\nGlashütte,2026-03-13,2,the watch was in the drawer and it is losing time in the morning\n',
+  );
+
+  expect(histories[0].watch.name).toBe('Glashütte');
+});
+
+test('decodes UTF-8 with a character across the end of the first 4096 bytes', async () => {
+  const { histories } = await readContents(
+    `${'Date,Offset,Note\n2026-03-13,1,Café\n2026-03-14,2,'.padEnd(4095)}é`,
+  );
+
+  expect(listMeasurements(histories)[0].note).toBe('Café');
+});
+
 test('decodes UTF-8 whose first accent is far into the file', async () => {
   const { histories } = await readContents(
     `Date,Offset,Note\n${'\n'.repeat(100_000)}2026-03-13,1,Café`,
