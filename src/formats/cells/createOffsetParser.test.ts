@@ -53,3 +53,12 @@ test.each([
 ])('tells decimals from thousands by the other cells in %j', (cells, expected) => {
   expect(parseFirstCell(cells)).toBe(expected);
 });
+
+test.each([
+  [['4.62963E-05', '0'], 4000],
+  [['-0,0000925926'], -8000],
+  [['0.00123', '1.5'], 1],
+  [['0.02', '0.004'], 20],
+])('tells days from seconds by the cells in %j', (cells, expectedMs) => {
+  expect(parseFirstCell(cells)).toBe(expectedMs);
+});

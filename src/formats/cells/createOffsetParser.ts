@@ -1,6 +1,6 @@
 import { foldHeader, foldValue } from './textNormalization';
 import { MAX_OFFSET_SEC } from '../../domain/limits';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/timeUnits';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/timeUnits';
 
 /** Returns ms, null for an unreadable cell, or 'ambiguous' if "1,234" could be 1.234 or 1234. */
 export type OffsetParser = (cell: string) => number | null | 'ambiguous';
@@ -25,9 +25,13 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 /** Captures the group separator of "1,234.5" or "1.234,5". */
 const GROUPED_DECIMAL = /^\d{1,3}([.,])\d{3}(?!\1)[.,]\d+$/;
 
-/** Returns the parser of one column. Its header gives the unit; its cells, the decimal separator. */
+/** From under a second to a few minutes, in days: "0.0000463" or "4.63E-05". */
+const SMALL_DAY_FRACTION = /0[.,]00(?!0{4})\d{3}|e-0?[3-6]\b/i;
+const ONE_TENTH_OR_MORE = /^\D*(?:[1-9]|0[.,][1-9])(?!.*e-)/i;
+
+/** Returns the parser of one column. `header` and `cells` give its unit and decimal separator. */
 export function createOffsetParser(header: string, cells: readonly string[]): OffsetParser {
-  const columnUnitMs = findUnitMs(foldHeader(header).split(' ')) ?? MS_PER_SECOND;
+  const columnUnitMs = findColumnUnitMs(header, cells);
   const decimalSeparators = new Set(
     cells.flatMap(cell => findDecimalSeparator(cell, columnUnitMs) ?? []),
   );
@@ -54,6 +58,14 @@ export function createOffsetParser(header: string, cells: readonly string[]): Of
       ? -magnitudeMs
       : magnitudeMs;
   };
+}
+
+/** A spreadsheet saves the unformatted difference of two times in days, whatever the header says. */
+function findColumnUnitMs(header: string, cells: readonly string[]): number {
+  const isInDays =
+    cells.some(cell => SMALL_DAY_FRACTION.test(cell)) &&
+    !cells.some(cell => ONE_TENTH_OR_MORE.test(cell));
+  return isInDays ? MS_PER_DAY : (findUnitMs(foldHeader(header).split(' ')) ?? MS_PER_SECOND);
 }
 
 function findUnitMs(words: readonly string[]): number | undefined {

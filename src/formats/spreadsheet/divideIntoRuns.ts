@@ -1,8 +1,8 @@
 import { intersection } from 'd3-array';
 
 import { findUnmarkedResets } from './findUnmarkedResets';
-import type { SpreadsheetRow } from './readSpreadsheetRows';
-import type { Watch, WatchHistory } from '../../domain/types';
+import type { MeasuredRow, SpreadsheetRow } from './readSpreadsheetRows';
+import type { Watch } from '../../domain/types';
 import { createForeignHistory, type ForeignRow } from '../foreignHistories';
 import type { ImportContext, SuspectedReset } from '../importTypes';
 
@@ -12,8 +12,8 @@ export function divideIntoRuns(
   sortedRows: readonly SpreadsheetRow[],
   confirmedLineNumbers: ReadonlySet<number>,
   context: ImportContext,
-): { history: WatchHistory; suspectedResets: SuspectedReset[] } {
-  const markedRuns = splitBefore(sortedRows, row => row.isReset)
+): { runs: MeasuredRow[][]; suspectedResets: SuspectedReset[] } {
+  const markedRuns = splitBefore(sortedRows, isMarkedRunStart)
     .map(rows => rows.filter(hasOffset))
     .filter(rows => rows.length > 0);
   const suspectedResets = markedRuns.flatMap(rows => listSuspectedResets(watch, rows, context));
@@ -24,17 +24,27 @@ export function divideIntoRuns(
   const runs = markedRuns.flatMap(rows =>
     splitBefore(rows, row => resetLineNumbers.has(row.lineNumber)),
   );
-  return { history: createForeignHistory(watch, runs, context), suspectedResets };
+  return { runs, suspectedResets };
 }
 
-function hasOffset(row: SpreadsheetRow): row is SpreadsheetRow & ForeignRow {
+function isMarkedRunStart(
+  { isReset, runLabel }: SpreadsheetRow,
+  previous: SpreadsheetRow,
+): boolean {
+  return isReset || (runLabel !== '' && runLabel !== previous.runLabel);
+}
+
+function hasOffset(row: SpreadsheetRow): row is MeasuredRow {
   return row.offsetMs !== null;
 }
 
-function splitBefore<Row>(rows: readonly Row[], isRunStart: (row: Row) => boolean): Row[][] {
+function splitBefore<Row>(
+  rows: readonly Row[],
+  isRunStart: (row: Row, previous: Row) => boolean,
+): Row[][] {
   const runs: Row[][] = [];
-  for (const row of rows) {
-    if (runs.length === 0 || isRunStart(row)) {
+  for (const [index, row] of rows.entries()) {
+    if (index === 0 || isRunStart(row, rows[index - 1])) {
       runs.push([]);
     }
     runs[runs.length - 1].push(row);

@@ -14,6 +14,8 @@ test.each([
   ['a return to zero', [2, 7, 12, 0, 5], [3]],
   ['a watch that was set between two readings', [0, 10, 20, 30, 40, 6, 16], [5]],
   ['each of several resets', [0, -8, -16, 0, -8, -16, 0], [3, 6]],
+  ['a small correction of an accurate watch', [0, 4, 8, 0, 4], [3]],
+  ['a stop before the rate is known', [0, 2, -900, -898], [2]],
   ['a watch that stopped', [0, 2, 4, 6, -900, -898], [4]],
 ])('finds %s', (_, offsets, expectedIndexes) => {
   expect(findResets(offsets)).toEqual(expectedIndexes);

@@ -7,12 +7,15 @@ import { MAX_RUN_GAP_DAYS } from '../foreignHistories';
 const WINDOW_SIZE = 11;
 
 /** An offset that falls from at least MIN_CORRECTION_SEC to at most MAX_SET_ERROR_SEC was set. */
-const MIN_CORRECTION_SEC = 10;
+const MIN_CORRECTION_SEC = 5;
 const MAX_SET_ERROR_SEC = 1;
 
 /** A jump away from zero is more often a change of position, so it needs stronger evidence. */
 const OUTWARD_LIMIT_FACTOR = 3;
 const MIN_OUTWARD_WINDOW_SIZE = 3;
+
+/** A faster change is a jump even before the watch's rate is known. */
+const MAX_PLAUSIBLE_RATE_SEC_PER_DAY = 300;
 
 /** Returns the indexes of the measurements before which the watch seems to have been set. */
 export function findUnmarkedResets(watch: Watch, { run, measurements }: RunHistory): number[] {
@@ -43,7 +46,9 @@ function isLikelyReset(
     return isCloserToZero || magnitudeSec <= limitSec;
   }
   if (!isCloserToZero) {
-    return windowSize >= MIN_OUTWARD_WINDOW_SIZE && errorSec > OUTWARD_LIMIT_FACTOR * limitSec;
+    return windowSize >= MIN_OUTWARD_WINDOW_SIZE
+      ? errorSec > OUTWARD_LIMIT_FACTOR * limitSec
+      : errorSec > MAX_PLAUSIBLE_RATE_SEC_PER_DAY * Math.max(1, elapsedDays);
   }
   const isZeroed =
     magnitudeSec <= MAX_SET_ERROR_SEC &&

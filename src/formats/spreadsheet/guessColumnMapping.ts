@@ -1,5 +1,6 @@
 import type { ColumnField, ColumnMapping } from './columnMapping';
-import { listMatchingColumns } from './headerMatching';
+import { guessOffsetSource } from './guessOffsetSource';
+import { isReferenceHeader, listMatchingColumns } from './headerMatching';
 import { isDateCell, parseTimeCell } from '../cells/parseDateTime';
 import type { Table } from '../table/parseTable';
 import { listSampleCells } from '../table/tableColumns';
@@ -13,8 +14,6 @@ export function guessColumnMapping(table: Table): ColumnMapping {
   const isUnmapped = (index: number): boolean => !Object.values(columns).includes(index);
   const hasDates = (index: number): boolean => samples[index].some(isDateCell);
   const hasTimes = (index: number): boolean => samples[index].some(isClockTime);
-  const hasSeconds = (index: number): boolean =>
-    samples[index].some(cell => parseTimeCell(cell)?.hasSeconds);
   const listCandidates = (field: ColumnField): number[] =>
     listMatchingColumns(table.headers, field).filter(isUnmapped);
 
@@ -26,16 +25,16 @@ export function guessColumnMapping(table: Table): ColumnMapping {
     [...listCandidates('date'), ...listCandidates('time')].find(hasDates) ??
     listCandidates('date').at(0) ??
     allIndexes.filter(isUnmapped).find(hasDates);
-  columns.time = listCandidates('time').find(index => samples[index].length > 0);
+  columns.time =
+    allIndexes
+      .filter(isUnmapped)
+      .find(index => isReferenceHeader(table.headers[index]) && hasTimes(index)) ??
+    listCandidates('time').find(index => samples[index].length > 0);
   if (columns.date === undefined || !samples[columns.date].some(hasTimeOfDay)) {
     columns.time ??= allIndexes.filter(isUnmapped).find(hasTimes);
   }
-
-  if (columns.offset !== undefined && columns.watchTime !== undefined) {
-    // A watch time leaves no doubt about the sign, so it wins unless it lacks seconds.
-    columns[hasSeconds(columns.watchTime) ? 'offset' : 'watchTime'] = undefined;
-  }
-  return columns;
+  const { offset, watchTime } = guessOffsetSource(table, columns);
+  return { ...columns, offset, watchTime };
 }
 
 /** A date that is formatted with a time it never had shows midnight. */

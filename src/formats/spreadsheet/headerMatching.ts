@@ -1,6 +1,8 @@
 import { COLUMN_FIELDS, type ColumnField } from './columnMapping';
 import { foldHeader } from '../cells/textNormalization';
 
+const RUN_LABEL = /^(run( no| number)?|date (re)?set|((re)?set|start) date|set on|last (re)?set)$/;
+
 /** The patterns that a folded header is matched against, the most specific first. */
 const HEADER_PATTERNS: Record<ColumnField, readonly RegExp[]> = {
   date: [
@@ -9,7 +11,7 @@ const HEADER_PATTERNS: Record<ColumnField, readonly RegExp[]> = {
   ],
   time: [
     /^(ref|reference|referenz|atomic|actual|real|true|correct|ntp|phone) ?(time|clock|zeit)\b/,
-    /^(time|zeit|uhrzeit|heure|hora|ora|tijd)($| (of|utc|gmt|local|hh?|24 ?h)\b)/,
+    /^(time|zeit|uhrzeit|heure|hora|ora|tijd)($| (of|checked|measured|utc|gmt|local|hh?|24 ?h)\b)/,
   ],
   offset: [
     /\b(total|cumulative) (offset|deviation|error|difference|drift|gain)\b/,
@@ -22,16 +24,17 @@ const HEADER_PATTERNS: Record<ColumnField, readonly RegExp[]> = {
   ],
   watch: [
     /^((watch|timepiece) ?(name|model)?|uhr|montre|reloj|orologio|horloge)$/,
-    /^(name|model|modell)$/,
+    /^(name|((brand|make) (and )?)?model|modell|which watch)$/,
     /^(watch id|brand)$/,
   ],
   position: [/\b(position|pos|orientation|lage|posicion|posizione|positie)\b/],
   note: [/\b(notes?|comments?|remarks?|memo|notiz(en)?|bemerkung(en)?|kommentar|notas?)\b/],
-  reset: [/\b(reset|new ?run|restart|hacked|gestellt)\b/, /^(was |time |watch )?set$/],
+  reset: [RUN_LABEL, /\b(reset|new ?run|restart|hacked|gestellt)\b/, /^(was |time |watch )?set$/],
 };
 
-/** A header with these words holds a rate, a time zone or an offset of unclear sign. */
-const NOT_AN_OFFSET = /\b(d|day|tag|24 ?h|per|daily|rate|spd|avg|average|utc|zone|slow|behind)\b/;
+/** A header with these words holds a rate, a beat error, a time zone or an offset of unclear sign. */
+const NOT_AN_OFFSET =
+  /\b(d|day|tag|24 ?h|per|daily|rate|spd|avg|average|utc|zone|slow|behind|beat)\b/;
 
 /** Returns the indexes of the `headers` that can name `field`, the best match first. */
 export function listMatchingColumns(headers: readonly string[], field: ColumnField): number[] {
@@ -39,6 +42,15 @@ export function listMatchingColumns(headers: readonly string[], field: ColumnFie
   return HEADER_PATTERNS[field]
     .flatMap(pattern => [...headers.keys()].filter(index => pattern.test(foldedHeaders[index])))
     .filter(index => field !== 'offset' || !NOT_AN_OFFSET.test(foldedHeaders[index]));
+}
+
+/** Such a column holds the reference time, or else the watch's reference number. */
+export function isReferenceHeader(header: string): boolean {
+  return /^(ref|reference|atomic|actual|time is)$/.test(foldHeader(header));
+}
+
+export function isRunLabelHeader(header: string): boolean {
+  return RUN_LABEL.test(foldHeader(header));
 }
 
 export function countKnownHeaders(cells: readonly string[]): number {

@@ -1,10 +1,10 @@
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/timeUnits';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/timeUnits';
 import { describeUnreadableCell, quoteCell } from '../cells/cellMessages';
 import type { OffsetParser } from '../cells/createOffsetParser';
 import { parseTimeCell } from '../cells/parseDateTime';
 import type { TimeOfDay } from '../cells/parseTimeOfDay';
 import type { RowReporter } from '../createRowReporter';
-import { findOffsetProblem } from '../rangeChecks';
+import { readForeignOffset } from '../readForeignOffset';
 
 // Each reader returns the offset in ms, or reports why it cannot and returns null.
 
@@ -24,7 +24,7 @@ export function readOffsetCell(
       `The separator in the offset ${quoteCell(cell)} could mark decimals or thousands. Write it with two decimals.`,
     );
   }
-  return checkOffset(offsetMs, reporter);
+  return readForeignOffset(offsetMs, reporter);
 }
 
 /** A dial shows neither the date nor AM and PM, so the offset is the smallest one that fits. */
@@ -54,10 +54,5 @@ export function readWatchTimeCell(
     referenceTime.sinceMidnightMs -
     zoneDifferenceMinutes * MS_PER_MINUTE;
   const offsetMs = differenceMs - Math.round(differenceMs / DIAL_PERIOD_MS) * DIAL_PERIOD_MS;
-  return checkOffset(offsetMs, reporter);
-}
-
-function checkOffset(offsetMs: number, { reportSkipped }: RowReporter): number | null {
-  const problem = findOffsetProblem(offsetMs / MS_PER_SECOND);
-  return problem === null ? offsetMs : reportSkipped(problem);
+  return readForeignOffset(offsetMs, reporter);
 }

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/timeUnits';
 import { convertFromLocalTime } from '../../domain/timeZones';
-import { describeUnreadableCell } from '../cells/cellMessages';
-import { type DateOrder, parseDateTime, parseTimeCell } from '../cells/parseDateTime';
+import { describeUnreadableCell, quoteCell } from '../cells/cellMessages';
+import { type DateOrder, isDateCell, parseDateTime, parseTimeCell } from '../cells/parseDateTime';
 import { parseUtcOffset, type TimeOfDay } from '../cells/parseTimeOfDay';
 import { foldText } from '../cells/textNormalization';
 import type { RowReporter } from '../createRowReporter';
@@ -38,7 +38,7 @@ export function readReferenceTime(
 ): ReferenceTime | null {
   const date = parseDateTime(cells.date, dateOrder);
   if (date === null) {
-    return reportSkipped(describeUnreadableCell('date', cells.date, '2026-03-13 08:00'));
+    return reportSkipped(describeUnreadableDate(cells.date));
   }
   const time = isFilled(cells.time) ? parseTimeCell(cells.time) : date.time;
   if (time === null && isFilled(cells.time)) {
@@ -52,4 +52,11 @@ export function readReferenceTime(
       : localTimeMs - utcOffsetMinutes * MS_PER_MINUTE;
   const problem = findDateProblem(referenceAt, now);
   return problem === null ? { referenceAt, time } : reportSkipped(problem);
+}
+
+function describeUnreadableDate(cell: string): string {
+  const isYearMissing = isDateCell(`${cell} 2000`);
+  return isYearMissing
+    ? `The date ${quoteCell(cell)} has no year. Show years in your spreadsheet, then save it again.`
+    : describeUnreadableCell('date', cell, '2026-03-13 08:00');
 }

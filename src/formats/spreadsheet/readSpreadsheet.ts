@@ -1,11 +1,14 @@
 import { groups } from 'd3-array';
 
 import { divideIntoRuns } from './divideIntoRuns';
+import { keepFirstRowOfEachDay } from './keepFirstRowOfEachDay';
+import { keepFirstTable } from './keepFirstTable';
+import { findQualifierColumns } from './qualifierColumns';
 import { readSpreadsheetRows, type SpreadsheetRow } from './readSpreadsheetRows';
 import { resolveDateOrder } from '../cells/resolveDateOrder';
 import { foldWatchName } from '../cells/textNormalization';
 import { createRowReporter } from '../createRowReporter';
-import { createForeignWatch } from '../foreignHistories';
+import { createForeignHistory, createForeignWatch } from '../foreignHistories';
 import type { FileContents, ImportContext, ImportOptions, RowNotice } from '../importTypes';
 import { sortForeignRows } from '../sortForeignRows';
 import type { Table } from '../table/parseTable';
@@ -24,25 +27,38 @@ export function readSpreadsheet(
     return { histories: [], notices: [], pendingQuestion, dateOrderQuestion };
   }
 
-  const notices = [...table.notices];
-  const rows = readSpreadsheetRows(table, { ...options, dateOrder }, context, notices);
+  const usedTable = options.columns.watch === undefined ? keepFirstTable(table) : table;
+  const qualifiers = findQualifierColumns(usedTable, options.columns);
+  const notices = [...usedTable.notices];
+  const rows = readSpreadsheetRows(
+    usedTable,
+    { ...options, dateOrder, qualifiers },
+    context,
+    notices,
+  );
   reportMissingTimes(rows, notices);
   const confirmedLineNumbers = new Set(options.resetLineNumbers);
   const watches = groups(rows, row => foldWatchName(row.watchName)).map(([, watchRows]) => {
     const watch = createForeignWatch(watchRows[0].watchName, context);
-    return divideIntoRuns(
+    const sortedRows = sortForeignRows(watchRows, notices);
+    const { runs, suspectedResets } = divideIntoRuns(
       watch,
-      sortForeignRows(watchRows, notices),
+      sortedRows,
       confirmedLineNumbers,
       context,
     );
+    const keptRuns = runs.map(runRows => keepFirstRowOfEachDay(runRows, context.timeZone, notices));
+    return { history: createForeignHistory(watch, keptRuns, context), suspectedResets };
   });
   return {
     histories: watches.map(({ history }) => history).filter(({ runs }) => runs.length > 0),
     notices,
     dateOrderQuestion,
     suspectedResets: watches.flatMap(({ suspectedResets }) => suspectedResets),
-    unusedColumnNames: listUnusedColumnNames(table, Object.values(options.columns)),
+    unusedColumnNames: listUnusedColumnNames(
+      table,
+      Object.values({ ...options.columns, ...qualifiers }),
+    ),
   };
 }
 

@@ -1,37 +1,39 @@
+import { createResetMarkReader, type ResetMark } from './createResetMarkReader';
 import { readOffsetCell, readWatchTimeCell } from './offsetReaders';
+import { appendDayPeriod, prependSign, type QualifierColumns } from './qualifierColumns';
 import { findHeaderUtcOffset, readReferenceTime } from './readReferenceTime';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { quoteCell } from '../cells/cellMessages';
 import { createOffsetParser } from '../cells/createOffsetParser';
 import { limitText } from '../cells/limitText';
-import { parseBoolean } from '../cells/parseBoolean';
 import type { DateOrder } from '../cells/parseDateTime';
 import { readPosition } from '../cells/readPosition';
-import { cleanText, foldKeyword } from '../cells/textNormalization';
+import { cleanText } from '../cells/textNormalization';
 import { createRowReporter, type RowReporter } from '../createRowReporter';
 import type { ForeignRow } from '../foreignHistories';
 import type { ImportContext, ImportOptions, RowNotice } from '../importTypes';
 import type { Table } from '../table/parseTable';
-import { getCell } from '../table/tableColumns';
+import { getCell, isFilled } from '../table/tableColumns';
 
-const RESET_KEYWORDS = ['reset', 'set', 'new', 'newrun', 'start'];
+const DITTO_MARK = /^["“”〃]$/;
 
-export interface SpreadsheetRow extends Omit<ForeignRow, 'offsetMs'> {
+export interface SpreadsheetRow extends Omit<ForeignRow, 'offsetMs'>, ResetMark {
   watchName: string;
   /** Null if it is unreadable. The row is then no measurement, but its reset mark still counts. */
   offsetMs: number | null;
   hasTime: boolean;
-  isReset: boolean;
 }
+
+export type MeasuredRow = SpreadsheetRow & ForeignRow;
 
 /** Returns the rows that have a readable date, in the file's order, and appends to `notices`. */
 export function readSpreadsheetRows(
   { headers, rows }: Table,
-  options: ImportOptions & { dateOrder: DateOrder },
+  options: ImportOptions & { dateOrder: DateOrder; qualifiers: QualifierColumns },
   context: ImportContext,
   notices: RowNotice[],
 ): SpreadsheetRow[] {
-  const { columns, dateOrder, isSignReversed } = options;
+  const { columns, dateOrder, isSignReversed, qualifiers } = options;
   const headerRow = { cells: headers };
   const headerUtcOffsetMinutes =
     findHeaderUtcOffset(getCell(headerRow, columns.time)) ??
@@ -40,7 +42,9 @@ export function readSpreadsheetRows(
     getCell(headerRow, columns.offset),
     rows.map(row => getCell(row, columns.offset)),
   );
+  const readResetMark = createResetMarkReader(getCell(headerRow, columns.reset));
   let watchName = options.watchName.trim();
+  let dateCell = '';
 
   return rows.flatMap(row => {
     const reporter = createRowReporter(notices, row.lineNumber);
@@ -51,8 +55,13 @@ export function readSpreadsheetRows(
       reporter.reportSkipped('The watch is missing.');
       return [];
     }
+    const timeCell = appendDayPeriod(
+      getCell(row, columns.time),
+      getCell(row, qualifiers.dayPeriod),
+    );
+    dateCell = fillDateCell(getCell(row, columns.date), timeCell, dateCell, reporter);
     const reference = readReferenceTime(
-      { date: getCell(row, columns.date), time: getCell(row, columns.time) },
+      { date: dateCell, time: timeCell },
       { dateOrder, headerUtcOffsetMinutes },
       context,
       reporter,
@@ -60,9 +69,10 @@ export function readSpreadsheetRows(
     if (reference === null) {
       return [];
     }
+    const offsetCell = prependSign(getCell(row, columns.offset), getCell(row, qualifiers.sign));
     const offsetMs =
       columns.watchTime === undefined
-        ? readOffsetCell(getCell(row, columns.offset), parseOffset, reporter)
+        ? readOffsetCell(offsetCell, parseOffset, reporter)
         : readWatchTimeCell(getCell(row, columns.watchTime), reference.time, reporter);
     return {
       lineNumber: row.lineNumber,
@@ -72,7 +82,7 @@ export function readSpreadsheetRows(
       position: readPosition(getCell(row, columns.position), reporter),
       note: limitText(cleanText(getCell(row, columns.note)), MAX_NOTE_LENGTH, 'note', reporter),
       hasTime: reference.time !== null,
-      isReset: readResetMark(getCell(row, columns.reset), reporter),
+      ...readResetMark(getCell(row, columns.reset), reporter),
     };
   });
 }
@@ -83,13 +93,19 @@ function readWatchName(cell: string, previousName: string, reporter: RowReporter
   if (name === null) {
     reporter.reportChanged(`The watch is missing, so this row goes to ${quoteCell(previousName)}.`);
   }
-  return name ?? previousName;
+  return name === null || DITTO_MARK.test(name) ? previousName : name;
 }
 
-function readResetMark(cell: string, { reportChanged }: RowReporter): boolean {
-  const isReset = parseBoolean(cell);
-  if (isReset === null && !RESET_KEYWORDS.includes(foldKeyword(cell))) {
-    reportChanged(`${quoteCell(cell)} is taken as a reset, so a new run starts here.`);
+/** A log with several times a day often has the date only in the day's first row. */
+function fillDateCell(
+  dateCell: string,
+  timeCell: string,
+  previousDateCell: string,
+  reporter: RowReporter,
+): string {
+  if (isFilled(dateCell) || !isFilled(timeCell)) {
+    return dateCell;
   }
-  return isReset ?? true;
+  reporter.reportChanged(`The date is missing, so ${quoteCell(previousDateCell)} is used.`);
+  return previousDateCell;
 }

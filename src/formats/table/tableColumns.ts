@@ -1,6 +1,7 @@
 import type { Table, TableRow } from './parseTable';
 
-const SAMPLE_SIZE = 10;
+/** The number of rows or cells from which the meaning of a column is guessed. */
+export const SAMPLE_SIZE = 10;
 
 /** Returns '' for an unmapped column, and for a cell that a short row lacks. */
 export function getCell(

@@ -37,6 +37,12 @@ test('says that temperatures are not imported', async () => {
   expect(unusedColumnNames).toEqual(['Temperature']);
 });
 
+test('does not count the hour of a clock change', async () => {
+  const { histories } = await readLines('LOG: 1|1|0|1767200000000|1767196404000|DU|-273|');
+
+  expect(listMeasurements(histories)[0].offsetSec).toBe(4);
+});
+
 test.each([
   ['LOG: 1|1|0|1767200000000', 'lacks a value'],
   ['LOG: 1|9|0|1767200000000|1767200000000|DU|-273|', 'no watch number 9'],

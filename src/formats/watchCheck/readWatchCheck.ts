@@ -3,7 +3,6 @@ import { group, groups } from 'd3-array';
 import type { WatchCheckRecord } from './parseWatchCheckRecords';
 import { formatIsoDateTime } from '../../domain/formatIsoDateTime';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
-import { MS_PER_SECOND } from '../../domain/timeUnits';
 import type { Watch } from '../../domain/types';
 import { limitText } from '../cells/limitText';
 import { readPosition } from '../cells/readPosition';
@@ -11,7 +10,8 @@ import { cleanText } from '../cells/textNormalization';
 import { createRowReporter, type RowReporter } from '../createRowReporter';
 import { createForeignHistory, createForeignWatch, type ForeignRow } from '../foreignHistories';
 import type { FileContents, ImportContext, RowNotice } from '../importTypes';
-import { findDateProblem, findOffsetProblem } from '../rangeChecks';
+import { findDateProblem } from '../rangeChecks';
+import { readForeignOffset } from '../readForeignOffset';
 import { sortForeignRows } from '../sortForeignRows';
 
 /** id|name|serial|createdAtEpochMs|comment */
@@ -90,10 +90,13 @@ function readLogRow(
     return reporter.reportSkipped(`The file has no watch number ${watchNumber}.`);
   }
   const referenceAt = Number(referenceMs);
-  const offsetMs = Number(watchMs) - referenceAt;
-  const problem = findDateProblem(referenceAt, now) ?? findOffsetProblem(offsetMs / MS_PER_SECOND);
+  const problem = findDateProblem(referenceAt, now);
   if (problem !== null) {
     return reporter.reportSkipped(problem);
+  }
+  const offsetMs = readForeignOffset(Number(watchMs) - referenceAt, reporter);
+  if (offsetMs === null) {
+    return null;
   }
   return {
     lineNumber,
