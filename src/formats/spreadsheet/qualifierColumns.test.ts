@@ -32,3 +32,17 @@ test('takes AM or PM from a column of its own', async () => {
 
   expect(listMeasurements(histories)[0].referenceAt).toBe(Date.parse('2026-03-13T19:00Z'));
 });
+
+test.each([
+  { secondModel: 'Diver', expected: ['Seiko Diver', 'Orient Diver'] },
+  { secondModel: 'Mako', expected: ['Diver', 'Mako'] },
+])(
+  'names a Seiko Diver and an Orient $secondModel $expected',
+  async ({ secondModel, expected }) => {
+    const text = `Brand,Model,Date,Offset\nSeiko,Diver,2026-03-13,2\nOrient,${secondModel},2026-03-14,9`;
+
+    const { histories } = await readContents(text);
+
+    expect(histories.map(({ watch }) => watch.name)).toEqual(expected);
+  },
+);

@@ -1,3 +1,5 @@
+import { groups } from 'd3-array';
+
 import type { ColumnMapping } from './columnMapping';
 import { parseTimeCell } from '../cells/parseDateTime';
 import { foldValue } from '../cells/textNormalization';
@@ -10,8 +12,11 @@ export interface QualifierColumns {
   dayPeriod?: number;
   /** The sign of an unsigned offset, since Excel cannot show a negative duration. */
   sign?: number;
+  /** The maker, if the watch's name alone does not tell two watches apart. */
+  maker?: number;
 }
 
+const MAKER_HEADER = /^(brand|make|maker|manufacturer|marke|marque|marca)$/;
 const DAY_PERIOD = /^[ap]\.? ?m\.?$/;
 const NEGATIVE_SIGN = /^(-|slow|behind)$/;
 
@@ -37,7 +42,29 @@ export function findQualifierColumns(table: Table, columns: ColumnMapping): Qual
   return {
     dayPeriod: findAdjacentColumn(columns.time, DAY_PERIOD),
     sign: signIndex === undefined || hasCell(columns.offset, SIGNED_OFFSET) ? undefined : signIndex,
+    maker: findMakerColumn(table, columns.watch),
   };
+}
+
+function findMakerColumn(
+  { headers, rows }: Table,
+  watchIndex: number | undefined,
+): number | undefined {
+  const makerIndex = headers.findIndex(header => MAKER_HEADER.test(foldValue(header)));
+  const namedRows = rows.filter(
+    row => isFilled(getCell(row, makerIndex)) && isFilled(getCell(row, watchIndex)),
+  );
+  const hasSharedName = groups(namedRows, row => foldValue(getCell(row, watchIndex))).some(
+    ([, sameNameRows]) =>
+      new Set(sameNameRows.map(row => foldValue(getCell(row, makerIndex)))).size > 1,
+  );
+  return hasSharedName ? makerIndex : undefined;
+}
+
+export function prependMaker(watchCell: string, makerCell: string): string {
+  return isFilled(watchCell) && isFilled(makerCell)
+    ? `${makerCell.trim()} ${watchCell.trim()}`
+    : watchCell;
 }
 
 /** Returns `timeCell` unchanged if it cannot take the day period, as "19:00" cannot. */

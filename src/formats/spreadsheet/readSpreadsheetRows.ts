@@ -1,6 +1,11 @@
 import { createResetMarkReader, type ResetMark } from './createResetMarkReader';
 import { readOffsetCell, readWatchTimeCell } from './offsetReaders';
-import { appendDayPeriod, prependSign, type QualifierColumns } from './qualifierColumns';
+import {
+  appendDayPeriod,
+  prependMaker,
+  prependSign,
+  type QualifierColumns,
+} from './qualifierColumns';
 import { findHeaderUtcOffset, readReferenceTime } from './readReferenceTime';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { quoteCell } from '../cells/cellMessages';
@@ -49,7 +54,8 @@ export function readSpreadsheetRows(
   return rows.flatMap(row => {
     const reporter = createRowReporter(notices, row.lineNumber);
     if (columns.watch !== undefined) {
-      watchName = readWatchName(getCell(row, columns.watch), watchName, reporter);
+      const watchCell = prependMaker(getCell(row, columns.watch), getCell(row, qualifiers.maker));
+      watchName = readWatchName(watchCell, watchName, reporter);
     }
     if (watchName === '') {
       reporter.reportSkipped('The watch is missing.');
