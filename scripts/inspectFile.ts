@@ -1,5 +1,6 @@
 import { estimateRunRate } from '../src/domain/estimateRate';
-import { formatOffset, roundRate } from '../src/domain/numberFormats';
+import { formatOffset } from '../src/domain/numberFormats';
+import { roundRate } from '../src/domain/roundRate';
 import {
   type Measurement,
   type Position,

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { PositionRate } from './computeInsights';
-import { roundRate } from './numberFormats';
+import { roundRate } from './roundRate';
 import { HOURS_PER_DAY } from './timeUnits';
 import type { Position } from './types';
 

@@ -1,5 +1,5 @@
 import type { RateEstimate } from './estimateRate';
-import { roundRate } from './numberFormats';
+import { roundRate } from './roundRate';
 import type { Tolerance } from './types';
 
 export type ToleranceVerdict = 'inside' | 'outside' | 'inconclusive';

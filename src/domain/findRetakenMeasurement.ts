@@ -1,17 +1,12 @@
 import type { MeasurementEntry } from './addMeasurement';
 import { computeOffsetSec } from './computeOffsetSec';
 import { findCurrentRun } from './historyLookups';
+import { RETAKE_WINDOW_MS, TAP_ALLOWANCE_SEC } from './limits';
 import { MS_PER_MINUTE } from './timeUnits';
 import type { Measurement, WatchHistory } from './types';
 
-/** A measurement that follows another within this time is probably a retake of it. */
-export const RETAKE_WINDOW_MS = MS_PER_MINUTE;
-
-/** So is one that contradicts it within this time: a default target alone is over a minute away. */
+/** The window for a contradicting measurement: a default target alone is over a minute away. */
 const CONTRADICTION_WINDOW_MS = 10 * MS_PER_MINUTE;
-
-/** Covers the error of two taps. */
-export const TAP_ALLOWANCE_SEC = 2;
 
 /** Returns the open run's latest measurement if a new one is probably meant to replace it. */
 export function findRetakenMeasurement(

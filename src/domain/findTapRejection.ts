@@ -1,6 +1,6 @@
 import { computeOffsetSec } from './computeOffsetSec';
-import { RETAKE_WINDOW_MS } from './findRetakenMeasurement';
 import { findCurrentRun } from './historyLookups';
+import { RETAKE_WINDOW_MS } from './limits';
 import { offsetSecSchema } from './schemas';
 import type { WatchHistory } from './types';
 

@@ -1,4 +1,5 @@
-import { formatTolerance, roundRate } from './numberFormats';
+import { formatTolerance } from './numberFormats';
+import { roundRate } from './roundRate';
 import type { Thresholds, Tolerance } from './types';
 
 export interface RateTag {

@@ -5,7 +5,7 @@ import {
   listQualifyingIntervals,
 } from './intervals';
 import { MS_PER_HOUR } from './timeUnits';
-import { createMeasurement, createReadings } from '../../test/support/factories';
+import { createMeasurement, createMeasurementPoints } from '../../test/support/factories';
 
 describe('createInterval', () => {
   const start = createMeasurement({ referenceAt: 0, offsetSec: 2 });
@@ -30,20 +30,22 @@ describe('createInterval', () => {
 });
 
 test('listIntervals omits a short interval', () => {
-  const intervals = listIntervals(createReadings([0, 0], [0.125, 1], [1.125, 4]));
+  const intervals = listIntervals(createMeasurementPoints([0, 0], [0.125, 1], [1.125, 4]));
 
   expect(intervals).toMatchObject([{ gainSec: 3, durationDays: 1 }]);
 });
 
 test('listQualifyingIntervals counts a short interval as part of a longer one', () => {
-  const intervals = listQualifyingIntervals(createReadings([0, 0], [0.125, 1], [1.125, 4]));
+  const intervals = listQualifyingIntervals(
+    createMeasurementPoints([0, 0], [0.125, 1], [1.125, 4]),
+  );
 
   expect(intervals).toMatchObject([{ gainSec: 4, durationDays: 1.125 }]);
 });
 
 test("filterByPosition goes by the position at an interval's start", () => {
   const intervals = listIntervals(
-    createReadings([0, 0, 'dialUp'], [1, 1, 'crownDown'], [2, 6, 'dialUp']),
+    createMeasurementPoints([0, 0, 'dialUp'], [1, 1, 'crownDown'], [2, 6, 'dialUp']),
   );
 
   expect(filterByPosition(intervals, 'dialUp')).toMatchObject([{ gainSec: 1 }]);

@@ -1,3 +1,5 @@
+import { MS_PER_MINUTE } from './timeUnits';
+
 /** Applies to a watch's name, maker, model and movement, and to a run's label. */
 export const MAX_NAME_LENGTH = 60;
 
@@ -9,3 +11,9 @@ export const MAX_OFFSET_SEC = 3600;
 
 /** The largest absolute value of a threshold or a tolerance limit. */
 export const MAX_RATE_LIMIT_SEC_PER_DAY = 120;
+
+/** A measurement that follows another within this time is probably a retake of it. */
+export const RETAKE_WINDOW_MS = MS_PER_MINUTE;
+
+/** Covers the error of two taps. */
+export const TAP_ALLOWANCE_SEC = 2;

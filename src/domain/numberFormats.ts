@@ -1,5 +1,6 @@
 import type { RateEstimate } from './estimateRate';
 import type { Interval } from './intervals';
+import { roundRate } from './roundRate';
 import { roundToDecimals } from './roundToDecimals';
 import { HOURS_PER_DAY } from './timeUnits';
 import type { Tolerance } from './types';
@@ -8,11 +9,6 @@ type DisplayedRate = Pick<RateEstimate, 'rateSecPerDay' | 'isApproximate'>;
 
 /** Stands for a value that cannot be computed. */
 export const NO_VALUE = '—';
-
-/** Returns the rate as it is displayed. Tags and verdicts judge this value. */
-export function roundRate(rateSecPerDay: number): number {
-  return roundToDecimals(rateSecPerDay, 1);
-}
 
 /** Returns `value` with its sign, such as "+4.2" or "−35". Zero has none. */
 export function formatSigned(value: number, decimalCount?: number): string {

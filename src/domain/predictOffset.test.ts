@@ -4,7 +4,7 @@ import { predictOffset } from './predictOffset';
 import { endCurrentRun } from './runEdits';
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTime,
 } from '../../test/support/factories';
@@ -23,9 +23,9 @@ describe('the expected offset', () => {
   });
 
   test('uses only the last 10 intervals', () => {
-    const recentReadings = range(1, 12).flatMap(day => createReadings([day, 100 + day]));
+    const recentReadings = range(1, 12).flatMap(day => createMeasurementPoints([day, 100 + day]));
     const history = createHistory({}, [
-      { measurements: [...createReadings([0, 0]), ...recentReadings] },
+      { measurements: [...createMeasurementPoints([0, 0]), ...recentReadings] },
     ]);
 
     expect(predictOffset(history, getDayTime(12))?.expectedOffsetSec).toBe(112);
@@ -33,8 +33,8 @@ describe('the expected offset', () => {
 
   test("uses the previous run's rate while this run has no interval", () => {
     const history = createHistory({}, [
-      { measurements: createReadings([0, 0], [1, 5]) },
-      { measurements: createReadings([2, 1]) },
+      { measurements: createMeasurementPoints([0, 0], [1, 5]) },
+      { measurements: createMeasurementPoints([2, 1]) },
     ]);
 
     expect(predictOffset(history, getDayTime(4))?.expectedOffsetSec).toBe(11);

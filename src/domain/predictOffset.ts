@@ -1,7 +1,7 @@
 import { estimateRate, type RateEstimate } from './estimateRate';
-import { RETAKE_WINDOW_MS, TAP_ALLOWANCE_SEC } from './findRetakenMeasurement';
 import { findCurrentRun, findLastEndedRun } from './historyLookups';
 import { listQualifyingIntervals } from './intervals';
+import { TAP_ALLOWANCE_SEC, RETAKE_WINDOW_MS } from './limits';
 import { MS_PER_DAY } from './timeUnits';
 import type { Measurement, WatchHistory } from './types';
 

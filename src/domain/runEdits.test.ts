@@ -1,7 +1,7 @@
 import { endCurrentRun, joinWithPreviousRun, splitRun } from './runEdits';
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTime,
 } from '../../test/support/factories';
@@ -29,7 +29,7 @@ describe('endCurrentRun', () => {
 
 describe('splitRun', () => {
   const history = createHistory({}, [
-    { label: 'New', measurements: createReadings([0, 1], [1, 2], [2, 3]) },
+    { label: 'New', measurements: createMeasurementPoints([0, 1], [1, 2], [2, 3]) },
   ]);
   const [first, second] = history.runs[0].measurements;
 
@@ -55,12 +55,12 @@ describe('splitRun', () => {
 
 describe('joinWithPreviousRun', () => {
   const history = createHistory({}, [
-    { id: 'earlier', measurements: createReadings([0, 1]) },
+    { id: 'earlier', measurements: createMeasurementPoints([0, 1]) },
     {
       id: 'later',
       label: 'Summer',
       watchUtcOffsetMinutes: 60,
-      measurements: createReadings([1, 2]),
+      measurements: createMeasurementPoints([1, 2]),
     },
   ]);
 

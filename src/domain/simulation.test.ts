@@ -4,7 +4,7 @@ import { randomLcg, randomNormal, randomUniform } from 'd3-random';
 import { detectOffsetAnomaly } from './detectOffsetAnomaly';
 import { estimateRunRate } from './estimateRate';
 import { predictOffset } from './predictOffset';
-import { createHistory, createReadings } from '../../test/support/factories';
+import { createHistory, createMeasurementPoints } from '../../test/support/factories';
 
 const TRIAL_COUNT = 2000;
 const EARLIER_INTERVAL_COUNT = 10;
@@ -29,7 +29,7 @@ function simulateRun(intervalCount: number) {
     const elapsedDays = index === 0 ? 0 : day - days[index - 1];
     trueOffsetSec +=
       trueRateSecPerDay * elapsedDays + drawNoise(rateDeviationSecPerDay * Math.sqrt(elapsedDays));
-    return createReadings([day, trueOffsetSec + drawNoise(tapDeviationSec)]);
+    return createMeasurementPoints([day, trueOffsetSec + drawNoise(tapDeviationSec)]);
   });
   return { trueRateSecPerDay, measurements };
 }

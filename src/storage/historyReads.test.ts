@@ -1,6 +1,6 @@
 import { readHistory, readOverviews } from './historyReads';
 import { createSeededDatabase } from '../../test/support/createTestDatabase';
-import { createHistory, createReadings } from '../../test/support/factories';
+import { createHistory, createMeasurementPoints } from '../../test/support/factories';
 import type { WatchHistory } from '../domain/types';
 
 /** Returns a watch with one run on each day, labelled with that day. The last run is open. */
@@ -9,7 +9,7 @@ function createRunsOnDays(...dayCounts: number[]) {
     {},
     dayCounts.map(dayCount => ({
       label: `Day ${dayCount}`,
-      measurements: createReadings([dayCount, 0]),
+      measurements: createMeasurementPoints([dayCount, 0]),
     })),
   );
 }

@@ -3,7 +3,7 @@ import { deleteWatch, writeHistoryChanges } from './historyWrites';
 import { createSeededDatabase } from '../../test/support/createTestDatabase';
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
 } from '../../test/support/factories';
 import { updateMeasurement } from '../domain/measurementEdits';
@@ -16,8 +16,8 @@ test('a history reads back as it was written', async () => {
       tolerance: { minSecPerDay: 0, maxSecPerDay: 5.5 },
     },
     [
-      { label: '0123', measurements: createReadings([0, -1.25], [1, 2]) },
-      { measurements: createReadings([2, 0, 'crownLeft']) },
+      { label: '0123', measurements: createMeasurementPoints([0, -1.25], [1, 2]) },
+      { measurements: createMeasurementPoints([2, 0, 'crownLeft']) },
     ],
   );
 
@@ -58,8 +58,8 @@ test('an edit that changes nothing sends no batch, since the phone rejects an em
 
 test('the schema rejects a second open run', async () => {
   const history = createHistory({}, [
-    { endedAt: null, measurements: createReadings([0, 0]) },
-    { measurements: createReadings([1, 0]) },
+    { endedAt: null, measurements: createMeasurementPoints([0, 0]) },
+    { measurements: createMeasurementPoints([1, 0]) },
   ]);
 
   await expect(createSeededDatabase([history])).rejects.toThrow(

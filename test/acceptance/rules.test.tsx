@@ -4,13 +4,13 @@ import { readAllHistories } from '../../src/storage/historyReads';
 import { advanceTimers, finishBurst } from '../support/advanceTimers';
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTarget,
   getDayTime,
   START_TIME,
 } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderApp, resumeAt } from '../support/renderApp';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { startNtpResponder } from '../support/startNtpResponder';
@@ -162,8 +162,8 @@ describe('Runs', () => {
   test('no rate is computed across two', async () => {
     await renderWatchDetail(
       createHistory({}, [
-        { measurements: createReadings([-2, 0]) },
-        { measurements: createReadings([-1, 5]) },
+        { measurements: createMeasurementPoints([-2, 0]) },
+        { measurements: createMeasurementPoints([-1, 5]) },
       ]),
     );
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSingleRunHistory } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderApp } from '../support/renderApp';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { getButton, pressButton, toggleSwitch } from '../support/userActions';

@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import type { Database } from '../../src/services/Database';
 import { advanceTimers, flushUpdates } from '../support/advanceTimers';
 import type { TestPhone } from '../support/createTestPhone';
-import { createHistory, createReadings, getDayTarget } from '../support/factories';
+import { createHistory, createMeasurementPoints, getDayTarget } from '../support/factories';
 import { loadFixture } from '../support/importFiles';
 import { readAllRows } from '../support/readAllRows';
 import { renderApp } from '../support/renderApp';
 import { pressButton, tapAt, toggleSwitch, typeText } from '../support/userActions';
 
 const HISTORY = createHistory({ name: 'Diver' }, [
-  { measurements: createReadings([-5, 9]) },
-  { measurements: createReadings([-2, 1], [-1, 3]) },
+  { measurements: createMeasurementPoints([-5, 9]) },
+  { measurements: createMeasurementPoints([-2, 1], [-1, 3]) },
 ]);
 
 const TYPED_TEXT = '25';

@@ -8,7 +8,7 @@ import {
   getDayTarget,
   START_TIME,
 } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderApp } from '../support/renderApp';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTimers, finishBurst } from '../support/advanceTimers';
 import type { TestPhone, TestPhoneOptions } from '../support/createTestPhone';
 import { createSingleRunHistory, getDayTarget } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderApp, resumeAt } from '../support/renderApp';
 import { getButton, openTab, pressButton, tapAt, toggleSwitch } from '../support/userActions';
 

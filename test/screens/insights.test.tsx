@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createHistory, createReadings, createSingleRunHistory } from '../support/factories';
+import {
+  createHistory,
+  createMeasurementPoints,
+  createSingleRunHistory,
+} from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { openTab, pressButton } from '../support/userActions';
@@ -8,7 +12,7 @@ import { openTab, pressButton } from '../support/userActions';
 /** A day each at +6 s/d on the wrist, +1 dial up and −9 crown up. */
 function createPositionRun(startDay: number) {
   return {
-    measurements: createReadings(
+    measurements: createMeasurementPoints(
       [startDay, 0, 'onWrist'],
       [startDay + 1, 6, 'dialUp'],
       [startDay + 2, 7, 'crownUp'],
@@ -53,7 +57,9 @@ test('without enough data, says which measurements to take next', async () => {
 });
 
 test('three 2-day runs at +4 s/d with resets between them give +4.0 s/d', async () => {
-  const runs = [-9, -6, -3].map(day => ({ measurements: createReadings([day, 0], [day + 2, 8]) }));
+  const runs = [-9, -6, -3].map(day => ({
+    measurements: createMeasurementPoints([day, 0], [day + 2, 8]),
+  }));
 
   await renderInsights(createHistory({}, runs));
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { TestPhone } from '../support/createTestPhone';
 import { createHistory, createSingleRunHistory } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderApp } from '../support/renderApp';
 import { pressButton, tapAt, toggleSwitch } from '../support/userActions';
 

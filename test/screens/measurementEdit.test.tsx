@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTime,
 } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { getButton, pressButton, selectOption, typeText } from '../support/userActions';
 
@@ -77,8 +77,8 @@ describe('"Start a new run here"', () => {
 test('"Join with previous run" makes one run of two', async () => {
   const phone = await renderWatchDetail(
     createHistory({}, [
-      { measurements: createReadings([-2, 0]) },
-      { measurements: createReadings([-1, 2], [0, 4]) },
+      { measurements: createMeasurementPoints([-2, 0]) },
+      { measurements: createMeasurementPoints([-1, 2], [0, 4]) },
     ]),
   );
   await pressButton('+2.00 s');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '../../src/domain/timeUnits';
 import { createHistory } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { openCaptureBefore, pressButton, saveMeasurement, tapAt } from '../support/userActions';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSingleRunHistory, getDayTarget } from '../support/factories';
-import { readStoredOffsets } from '../support/listOffsets';
+import { readStoredOffsets } from '../support/readStoredOffsets';
 import { renderWatchDetail } from '../support/renderWatchDetail';
 import { pressButton, saveMeasurement, tapAt, tapWithOffset } from '../support/userActions';
 

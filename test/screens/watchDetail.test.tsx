@@ -3,7 +3,7 @@ import { LineChart } from 'react-native-wagmi-charts';
 
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTarget,
 } from '../support/factories';
@@ -18,8 +18,8 @@ import {
 } from '../support/userActions';
 
 const TWO_RUN_HISTORY = createHistory({ name: 'Diver' }, [
-  { measurements: createReadings([-9, 0], [-8, 7]) },
-  { measurements: createReadings([-2, 0], [-1, 2]) },
+  { measurements: createMeasurementPoints([-9, 0], [-8, 7]) },
+  { measurements: createMeasurementPoints([-2, 0], [-1, 2]) },
 ]);
 
 async function selectFirstRun() {
@@ -43,7 +43,7 @@ describe('the header', () => {
   });
 
   test('marks a rate that ends on an unsynced measurement as approximate', async () => {
-    const measurements = createReadings([-1, 0], [0, 2]);
+    const measurements = createMeasurementPoints([-1, 0], [0, 2]);
     measurements[1].syncState = 'unsynced';
 
     await renderWatchDetail(createHistory({}, [{ measurements }]));

@@ -4,7 +4,7 @@ import { readAllHistories } from '../../src/storage/historyReads';
 import { flushUpdates } from '../support/advanceTimers';
 import {
   createHistory,
-  createReadings,
+  createMeasurementPoints,
   createSingleRunHistory,
   getDayTime,
 } from '../support/factories';
@@ -39,8 +39,8 @@ describe('a card', () => {
     await renderApp({
       histories: [
         createHistory({ name: 'Dress' }, [
-          { measurements: createReadings([-3, 0], [-2, 2.1]) },
-          { measurements: createReadings([0, 0]) },
+          { measurements: createMeasurementPoints([-3, 0], [-2, 2.1]) },
+          { measurements: createMeasurementPoints([0, 0]) },
         ]),
       ],
     });

@@ -121,10 +121,10 @@ export function getDayTarget(dayCount: number) {
 }
 
 /** A measurement's day relative to START_TIME, its offset and, optionally, its position. */
-type Reading = [dayCount: number, offsetSec: number, position?: Position];
+type PointTuple = [dayCount: number, offsetSec: number, position?: Position];
 
-export function createReadings(...readings: Reading[]) {
-  return readings.map(([dayCount, offsetSec, position = 'onWrist']) => ({
+export function createMeasurementPoints(...points: PointTuple[]) {
+  return points.map(([dayCount, offsetSec, position = 'onWrist']) => ({
     referenceAt: getDayTime(dayCount),
     offsetSec,
     position,
@@ -133,8 +133,8 @@ export function createReadings(...readings: Reading[]) {
 }
 
 /** Returns a watch with one open run. */
-export function createSingleRunHistory(watchOverrides: Partial<Watch>, ...readings: Reading[]) {
-  return createHistory(watchOverrides, [{ measurements: createReadings(...readings) }]);
+export function createSingleRunHistory(watchOverrides: Partial<Watch>, ...points: PointTuple[]) {
+  return createHistory(watchOverrides, [{ measurements: createMeasurementPoints(...points) }]);
 }
 
 export function createEntry(

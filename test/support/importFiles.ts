@@ -5,7 +5,7 @@ import path from 'node:path';
 import { START_TIME } from './factories';
 import { listOffsets } from './listOffsets';
 import { estimateRunRate } from '../../src/domain/estimateRate';
-import { roundRate } from '../../src/domain/numberFormats';
+import { roundRate } from '../../src/domain/roundRate';
 import type { WatchHistory } from '../../src/domain/types';
 import { createDefaultImportOptions } from '../../src/formats/createDefaultImportOptions';
 import type { ImportContext, ImportOptions } from '../../src/formats/importTypes';

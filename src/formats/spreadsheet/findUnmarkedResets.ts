@@ -1,4 +1,4 @@
-import { RETAKE_WINDOW_MS } from '../../domain/findRetakenMeasurement';
+import { RETAKE_WINDOW_MS } from '../../domain/limits';
 import { type OffsetPrediction, predictOffset } from '../../domain/predictOffset';
 import type { RunHistory, Watch } from '../../domain/types';
 import { MAX_RUN_GAP_DAYS } from '../foreignHistories';

@@ -1,7 +1,7 @@
 import { createChartPoints } from './createChartPoints';
-import { createReadings } from '../../../../test/support/factories';
+import { createMeasurementPoints } from '../../../../test/support/factories';
 
-const MEASUREMENTS = createReadings(
+const MEASUREMENTS = createMeasurementPoints(
   [0, 0, 'dialUp'],
   [1, 1, 'dialUp'],
   [2, 3, 'onWrist'],
@@ -28,7 +28,7 @@ test('a filtered rate chart starts a new segment after a removed interval', () =
 });
 
 test('the rate chart has no point for a short interval', () => {
-  expect(createChartPoints(createReadings([0, 0], [1, 2], [1.1, 9]), 'rate', 'all')).toMatchObject([
-    { value: 2 },
-  ]);
+  expect(
+    createChartPoints(createMeasurementPoints([0, 0], [1, 2], [1.1, 9]), 'rate', 'all'),
+  ).toMatchObject([{ value: 2 }]);
 });
