@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from './timeUnits';
 import type { MeasurementPoint, Position } from './types';
 
 /** Over a shorter time, the error of a tap would dominate the rate. */
-export const MIN_INTERVAL_MS = 6 * MS_PER_HOUR;
+const MIN_INTERVAL_MS = 6 * MS_PER_HOUR;
 
 /** The time between two measurements of one run. Its position is `start.position`. */
 export interface Interval {

@@ -24,7 +24,7 @@ export function createId(prefix = 'id') {
   return `${prefix}-${idCount}`;
 }
 
-export function createWatch(overrides: Partial<Watch> = {}): Watch {
+function createWatch(overrides: Partial<Watch> = {}): Watch {
   return {
     id: createId('watch'),
     name: 'Diver 300',
@@ -40,7 +40,7 @@ export function createWatch(overrides: Partial<Watch> = {}): Watch {
   };
 }
 
-export function createRun(overrides: Partial<Run> = {}): Run {
+function createRun(overrides: Partial<Run> = {}): Run {
   return {
     id: createId('run'),
     watchId: 'watch-0',
