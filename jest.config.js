@@ -24,6 +24,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest retains memory from each suite, so a worker that runs many is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,

@@ -1,5 +1,9 @@
 import { requestSample } from './requestSample';
 import { createNtpReply } from '../../dev/ntp/createNtpReply';
+import {
+  advanceTimersWithUdp,
+  installFakeTimersWithUdp,
+} from '../../test/support/advanceTimersWithUdp';
 import { createNtpServices } from '../../test/support/createNtpServices';
 import { createTestClock } from '../../test/support/createTestClock';
 import { type NtpResponder, startNtpResponder } from '../../test/support/startNtpResponder';
@@ -57,6 +61,8 @@ test('rejects a negative round trip', async () => {
 });
 
 describe('over UDP', () => {
+  beforeEach(installFakeTimersWithUdp);
+
   test.each(['truncated', 'unsynchronised', 'kissOfDeath'] as const)(
     'names the reason %s',
     async mode => {
@@ -79,7 +85,10 @@ describe('over UDP', () => {
   test('times out on a silent server', async () => {
     const responder = await startNtpResponder(clock, { mode: 'silent' });
 
-    expect(await requestFromResponder(responder)).toEqual({ status: 'failed', reason: 'timeout' });
+    const result = requestFromResponder(responder);
+    await advanceTimersWithUdp(1000);
+
+    expect(await result).toEqual({ status: 'failed', reason: 'timeout' });
   });
 
   test('reports a closed port as refused', async () => {

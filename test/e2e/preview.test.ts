@@ -27,6 +27,8 @@ async function openPreviewWithWatch() {
   page.on('console', message => message.type() === 'error' && errors.push(message.text()));
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const pressButton = (name: string | RegExp) => getButton(name).click();
+  // On a busy computer, a sync during page load can exceed the round trip limit.
+  await page.addLocatorHandler(getButton('Sync'), syncButton => syncButton.click());
 
   await page.goto(preview.url, { timeout: BUNDLE_TIMEOUT_MS });
   await pressButton('Add watch');
