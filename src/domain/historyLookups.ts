@@ -42,6 +42,10 @@ export function getRunDurationDays(runHistory: RunHistory<MeasurementPoint>): nu
   return (getLastMeasurement(runHistory).referenceAt - firstReferenceAt) / MS_PER_DAY;
 }
 
+export function flattenRuns(runs: readonly RunHistory[]): Measurement[] {
+  return runs.flatMap(({ measurements }) => measurements);
+}
+
 export function locateMeasurement(
   { runs }: WatchHistory,
   measurementId: string,

@@ -17,3 +17,6 @@ export const RETAKE_WINDOW_MS = MS_PER_MINUTE;
 
 /** Covers the error of two taps. */
 export const TAP_ALLOWANCE_SEC = 2;
+
+/** A watch that has not been measured for longer has almost certainly been set since. */
+export const MAX_RUN_GAP_DAYS = 30;

@@ -1,14 +1,11 @@
 import { estimateRate, type RateEstimate } from './estimateRate';
 import { findCurrentRun, findLastEndedRun } from './historyLookups';
 import { listQualifyingIntervals } from './intervals';
-import { TAP_ALLOWANCE_SEC, RETAKE_WINDOW_MS } from './limits';
+import { TAP_ALLOWANCE_SEC, RETAKE_WINDOW_MS, MAX_RUN_GAP_DAYS } from './limits';
 import { MS_PER_DAY } from './timeUnits';
 import type { Measurement, WatchHistory } from './types';
 
 const RECENT_INTERVAL_COUNT = 10;
-
-/** After a longer gap the watch has almost certainly been set, so its offset is near 0. */
-const MAX_PREDICTION_DAYS = 30;
 
 /** Stays under 60 s, so that a misread minute exceeds every limit. */
 const MAX_LIMIT_SEC = 45;
@@ -45,7 +42,7 @@ export function predictOffset(history: WatchHistory, referenceAt: number): Offse
     estimateRecentRate(findLastEndedRun(history)?.measurements ?? []);
   const elapsedDays = (referenceAt - previous.referenceAt) / MS_PER_DAY;
   const expectedOffsetSec =
-    elapsedDays > MAX_PREDICTION_DAYS
+    elapsedDays > MAX_RUN_GAP_DAYS
       ? 0
       : previous.offsetSec + (recentRate?.rateSecPerDay ?? 0) * elapsedDays;
   const limitSec = Math.min(MAX_LIMIT_SEC, computeLimitSec(recentRate, elapsedDays));

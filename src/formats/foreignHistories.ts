@@ -1,15 +1,13 @@
 import type { ImportContext } from './importTypes';
 import { computeOffsetSec } from '../domain/computeOffsetSec';
 import { formatIsoDateTime } from '../domain/formatIsoDateTime';
+import { MAX_RUN_GAP_DAYS } from '../domain/limits';
 import { replaceRuns } from '../domain/replaceRuns';
 import { MS_PER_DAY } from '../domain/timeUnits';
 import { getUtcOffsetMinutes } from '../domain/timeZones';
 import type { Measurement, Position, RunHistory, Watch, WatchHistory } from '../domain/types';
 
 // A foreign format is any but the app's own export. It has no IDs, sync states or run fields.
-
-/** A watch that has not been measured for longer has almost certainly been set since. */
-export const MAX_RUN_GAP_DAYS = 30;
 
 /** What a foreign format gives of a measurement. */
 export interface ForeignRow {

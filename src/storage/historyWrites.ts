@@ -1,7 +1,8 @@
 import { defineTable } from './defineTable';
 import { buildSettingsUpsert } from './settingsRepository';
 import { encodeWatch } from './watchRows';
-import type { HistoryChange, Measurement, Settings, WatchHistory } from '../domain/types';
+import { flattenRuns } from '../domain/historyLookups';
+import type { HistoryChange, Settings } from '../domain/types';
 import type { Database, SqlStatement } from '../services/Database';
 
 const watchTable = defineTable('watches', [
@@ -64,8 +65,8 @@ function buildChangeStatements({ before, after }: HistoryChange): SqlStatement[]
   const oldRuns = before?.runs.map(({ run }) => run) ?? [];
   const newRuns = after.runs.map(({ run }) => run);
   const newRunIds = new Set(newRuns.map(run => run.id));
-  const oldMeasurements = before === null ? [] : listMeasurements(before);
-  const newMeasurements = listMeasurements(after);
+  const oldMeasurements = flattenRuns(before?.runs ?? []);
+  const newMeasurements = flattenRuns(after.runs);
   return [
     ...(after.watch === before?.watch ? [] : [watchTable.buildUpsert(encodeWatch(after.watch))]),
     ...subtractRows(oldMeasurements, newMeasurements).map(measurementTable.buildDelete),
@@ -74,10 +75,6 @@ function buildChangeStatements({ before, after }: HistoryChange): SqlStatement[]
     ...runTable.buildUpserts(subtractRows(newRuns, oldRuns)),
     ...measurementTable.buildInserts(subtractRows(newMeasurements, oldMeasurements)),
   ];
-}
-
-function listMeasurements({ runs }: WatchHistory): Measurement[] {
-  return runs.flatMap(({ measurements }) => measurements);
 }
 
 function subtractRows<Row>(rows: readonly Row[], excludedRows: readonly Row[]): Row[] {

@@ -10,8 +10,6 @@ import { ResultSheet } from './result/ResultSheet';
 import { TapButton } from './TapButton';
 import { TargetPanel } from './TargetPanel';
 import type { WatchZone } from './useWatchZone';
-import type { MeasurementEntry } from '../../domain/addMeasurement';
-import { findRetakenMeasurement } from '../../domain/findRetakenMeasurement';
 import { type OffsetPrediction, predictOffset } from '../../domain/predictOffset';
 import type { WatchHistory } from '../../domain/types';
 import { useAddMeasurement } from '../../queries/useAddMeasurement';
@@ -68,11 +66,6 @@ export function CaptureSession({
     send({ type: 'markRequested', basis: readTargetBasis() });
   }
 
-  function requestSave(entry: MeasurementEntry): void {
-    const isRetake = findRetakenMeasurement(history, entry) !== undefined;
-    send({ type: 'saveRequested', entry, isRetake });
-  }
-
   function renderQuestion(): ReactNode {
     const cancelQuestion = (): void => send({ type: 'questionCancelled' });
     if (state.matches({ reviewing: 'confirmingReplacement' })) {
@@ -111,7 +104,7 @@ export function CaptureSession({
       reading={tap.reading}
       prediction={predictOffsetAt(tap.reading.referenceAt)}
       hasSaveFailed={hasSaveFailed}
-      onSave={requestSave}
+      onSave={(entry, isRetake) => send({ type: 'saveRequested', entry, isRetake })}
       onDiscard={() => send({ type: 'discardRequested' })}
       onNewRun={() => send({ type: 'newRunRequested' })}
     />

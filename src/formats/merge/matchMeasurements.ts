@@ -1,4 +1,5 @@
 import { groupByKey } from '../../domain/groupByKey';
+import { flattenRuns } from '../../domain/historyLookups';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/timeUnits';
 import type { Measurement, Run, RunHistory } from '../../domain/types';
 
@@ -13,9 +14,8 @@ export function matchMeasurements(
   storedRuns: readonly RunHistory[],
   importedRuns: readonly RunHistory[],
 ): MeasurementMatches {
-  const storedBySecond = groupByKey(
-    storedRuns.flatMap(({ measurements }) => measurements),
-    ({ referenceAt }) => getEpochSecond(referenceAt),
+  const storedBySecond = groupByKey(flattenRuns(storedRuns), ({ referenceAt }) =>
+    getEpochSecond(referenceAt),
   );
   const listStoredAt = (epochMs: number): Measurement[] =>
     storedBySecond.get(getEpochSecond(epochMs)) ?? [];
@@ -35,7 +35,7 @@ export function matchMeasurements(
   }
 
   const matchedStored = new Set([...matches.values()].flat());
-  for (const imported of importedRuns.flatMap(({ measurements }) => measurements)) {
+  for (const imported of flattenRuns(importedRuns)) {
     const candidates = listStoredAt(imported.referenceAt).filter(
       stored => !matchedStored.has(stored),
     );

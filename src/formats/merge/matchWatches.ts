@@ -1,5 +1,6 @@
 import { group, sort } from 'd3-array';
 
+import { flattenRuns } from '../../domain/historyLookups';
 import type { WatchHistory } from '../../domain/types';
 import { foldWatchName } from '../cells/textNormalization';
 
@@ -43,5 +44,5 @@ function rankCandidates(candidates: WatchHistory[], imported: WatchHistory): Wat
 }
 
 function listReferenceTimes({ runs }: WatchHistory): number[] {
-  return runs.flatMap(({ measurements }) => measurements.map(({ referenceAt }) => referenceAt));
+  return flattenRuns(runs).map(({ referenceAt }) => referenceAt);
 }

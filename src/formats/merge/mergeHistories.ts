@@ -4,7 +4,7 @@ import { createRunPartitioner } from './createRunPartitioner';
 import { matchMeasurements } from './matchMeasurements';
 import { matchWatches } from './matchWatches';
 import { formatIsoDateTime } from '../../domain/formatIsoDateTime';
-import { getLastMeasurement } from '../../domain/historyLookups';
+import { flattenRuns, getLastMeasurement } from '../../domain/historyLookups';
 import { replaceRuns } from '../../domain/replaceRuns';
 import type { HistoryChange, Measurement, RunHistory, WatchHistory } from '../../domain/types';
 
@@ -37,9 +37,7 @@ function createIdRegistry(histories: readonly WatchHistory[], createId: () => st
   const runs = histories.flatMap(history => history.runs);
   const runIds = new Set(runs.map(({ run }) => run.id));
   return {
-    storedMeasurementIds: new Set(
-      runs.flatMap(({ measurements }) => measurements.map(({ id }) => id)),
-    ),
+    storedMeasurementIds: new Set(flattenRuns(runs).map(({ id }) => id)),
     reserveRunId: preferredId => {
       const id = runIds.has(preferredId) ? createId() : preferredId;
       runIds.add(id);

@@ -1,7 +1,6 @@
-import { RETAKE_WINDOW_MS } from '../../domain/limits';
+import { MAX_RUN_GAP_DAYS, RETAKE_WINDOW_MS } from '../../domain/limits';
 import { type OffsetPrediction, predictOffset } from '../../domain/predictOffset';
 import type { RunHistory, Watch } from '../../domain/types';
-import { MAX_RUN_GAP_DAYS } from '../foreignHistories';
 
 /** The number of earlier measurements that each prediction uses. It keeps the search linear. */
 const WINDOW_SIZE = 11;

@@ -32,7 +32,7 @@ interface ResultSheetProps {
   /** Null for a run's first measurement. */
   prediction: OffsetPrediction | null;
   hasSaveFailed: boolean;
-  onSave: (entry: MeasurementEntry) => void;
+  onSave: (entry: MeasurementEntry, isRetake: boolean) => void;
   onDiscard: () => void;
   onNewRun: () => void;
 }
@@ -71,16 +71,19 @@ export function ResultSheet({
     : findCurrentRun(history)?.measurements.at(isRetake ? -2 : -1);
 
   const saveEntry = form.handleSubmit(fields =>
-    onSave({
-      ...fields,
-      reading,
-      watchTime,
-      watchUtcOffsetMinutes: zone.watchUtcOffsetMinutes,
-      deviceUtcOffsetMinutes: zone.deviceUtcOffsetMinutes,
-      shouldStartRun,
-      shouldReplacePrevious: false,
-      positionCorrection,
-    }),
+    onSave(
+      {
+        ...fields,
+        reading,
+        watchTime,
+        watchUtcOffsetMinutes: zone.watchUtcOffsetMinutes,
+        deviceUtcOffsetMinutes: zone.deviceUtcOffsetMinutes,
+        shouldStartRun,
+        shouldReplacePrevious: false,
+        positionCorrection,
+      },
+      isRetake,
+    ),
   );
 
   const rejection = findTapRejection(history, watchTime, reading.referenceAt);
