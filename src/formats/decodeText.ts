@@ -22,7 +22,7 @@ export interface DecodedText {
 }
 
 export function decodeText(bytes: Uint8Array): DecodedText {
-  const sample = selectSample(bytes);
+  const sample = selectByteSample(bytes);
   const encoding = normalizeEncoding(detect(repeatSample(sample)) ?? '') ?? 'utf-8';
   const uncertainWord = encoding.startsWith('utf')
     ? undefined
@@ -39,7 +39,7 @@ export function decodeText(bytes: Uint8Array): DecodedText {
 }
 
 /** Starts at the first block with a byte outside ASCII, since only those tell encodings apart. */
-function selectSample(bytes: Uint8Array): Uint8Array {
+function selectByteSample(bytes: Uint8Array): Uint8Array {
   const byteIndex = bytes.findIndex(byte => byte > MAX_ASCII_BYTE);
   const startIndex = byteIndex - (byteIndex % BLOCK_SIZE_BYTES);
   let endIndex = startIndex + 2 * BLOCK_SIZE_BYTES;

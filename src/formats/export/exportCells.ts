@@ -74,7 +74,7 @@ export function parseTime(text: string, dateOrder: DateOrder): number | null {
 }
 
 /** Reads a number with a decimal point or comma. Returns null unless it is from `min` to `max`. */
-export function parseNumber(text: string, min: number, max: number): number | null {
+export function parseNumberInRange(text: string, min: number, max: number): number | null {
   const value = text === '' ? NaN : Number(foldValue(text).replace(',', '.'));
   return Number.isFinite(value) && value >= min && value <= max ? value : null;
 }

@@ -41,7 +41,9 @@ export function readExport(
     reporter: createRowReporter(notices, lineNumber),
   }));
   const rowsByWatchId = groupByKey(selectIdentifiedRows(rows), row => getText(row, 'watchId'));
-  const histories = [...rowsByWatchId.values()].map(watchRows => readHistory(watchRows, context));
+  const histories = [...rowsByWatchId.values()].map(watchRows =>
+    readExportHistory(watchRows, context),
+  );
   return {
     histories,
     notices,
@@ -69,7 +71,7 @@ function selectIdentifiedRows(rows: readonly ExportRow[]): ExportRow[] {
 }
 
 /** The fields of a watch, and of a run, come from its first row. */
-function readHistory(rows: readonly ExportRow[], context: ImportContext): WatchHistory {
+function readExportHistory(rows: readonly ExportRow[], context: ImportContext): WatchHistory {
   const measurementRows = rows.filter(row =>
     MEASUREMENT_COLUMNS.some(column => getText(row, column) !== ''),
   );

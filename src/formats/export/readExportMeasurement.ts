@@ -2,7 +2,7 @@ import {
   type ExportRow,
   getText,
   isExactTime,
-  parseNumber,
+  parseNumberInRange,
   parseTime,
   readLimitedText,
   readOptionalTime,
@@ -65,7 +65,7 @@ export function readExportMeasurement(row: ExportRow, createId: () => string): M
  */
 function readWatchTime(row: ExportRow, referenceAt: number): number | null {
   const offsetText = getText(row, 'offsetSec');
-  const statedOffsetSec = parseNumber(offsetText, -Infinity, Infinity);
+  const statedOffsetSec = parseNumberInRange(offsetText, -Infinity, Infinity);
   const watchTimeText = getText(row, 'watchTime');
   const areTimesExact = isExactTime(watchTimeText) && isExactTime(getText(row, 'referenceAt'));
   const watchTime = areTimesExact ? parseTime(watchTimeText, row.dateOrder) : null;
@@ -89,5 +89,5 @@ function parseSyncState(text: string): SyncState | null {
 }
 
 function parseUncertainty(text: string): number | null {
-  return parseNumber(text, 0, MAX_SYNC_UNCERTAINTY_SEC);
+  return parseNumberInRange(text, 0, MAX_SYNC_UNCERTAINTY_SEC);
 }

@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 
 import {
   type ExportRow,
-  parseNumber,
+  parseNumberInRange,
   getText,
   readLimitedText,
   readOptionalTime,
@@ -53,6 +53,6 @@ export function readExportRun(
 }
 
 function parseUtcOffsetMinutes(text: string): number | null {
-  const minutes = parseNumber(text, -MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES);
+  const minutes = parseNumberInRange(text, -MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES);
   return Number.isInteger(minutes) ? minutes : null;
 }

@@ -1,7 +1,7 @@
 import {
   type ExportRow,
   getText,
-  parseNumber,
+  parseNumberInRange,
   readLimitedText,
   readOptionalTime,
   readOptionalValue,
@@ -41,5 +41,5 @@ function readTolerance(row: ExportRow): Tolerance | null {
 }
 
 function parseRateLimit(text: string): number | null {
-  return parseNumber(text, -MAX_RATE_LIMIT_SEC_PER_DAY, MAX_RATE_LIMIT_SEC_PER_DAY);
+  return parseNumberInRange(text, -MAX_RATE_LIMIT_SEC_PER_DAY, MAX_RATE_LIMIT_SEC_PER_DAY);
 }

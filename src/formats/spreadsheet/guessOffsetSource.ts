@@ -21,7 +21,7 @@ export function guessOffsetSource(
   if (offset === undefined || isSplitByUnit(table, offset)) {
     return { watchTime };
   }
-  const sample = selectSample(table, columns);
+  const sample = selectByteSample(table, columns);
   const totalOffset = findRunningTotal(sample, offset) ?? offset;
   if (watchTime === undefined || !hasSeconds(table, watchTime)) {
     return { offset: totalOffset };
@@ -42,7 +42,7 @@ function hasSeconds(table: Table, columnIndex: number | undefined): boolean {
 }
 
 /** Returns the first rows, without summary rows and rows that are not filled in yet. */
-function selectSample(table: Table, { date, offset }: ColumnMapping): Table {
+function selectByteSample(table: Table, { date, offset }: ColumnMapping): Table {
   const rows = table.rows
     .slice(0, SAMPLE_SIZE)
     .filter(row => isDateCell(getCell(row, date)) && isFilled(getCell(row, offset)));

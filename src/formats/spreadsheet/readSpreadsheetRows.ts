@@ -6,7 +6,7 @@ import {
   prependSign,
   type QualifierColumns,
 } from './qualifierColumns';
-import { findHeaderUtcOffset, readReferenceTime } from './readReferenceTime';
+import { findHeaderUtcOffset, readDateTimeCells } from './readDateTimeCells';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { quoteCell } from '../cells/cellMessages';
 import { createOffsetParser } from '../cells/createOffsetParser';
@@ -66,7 +66,7 @@ export function readSpreadsheetRows(
       getCell(row, qualifiers.dayPeriod),
     );
     dateCell = fillDateCell(getCell(row, columns.date), timeCell, dateCell, reporter);
-    const reference = readReferenceTime(
+    const reference = readDateTimeCells(
       { date: dateCell, time: timeCell },
       { dateOrder, headerUtcOffsetMinutes },
       context,

@@ -12,7 +12,7 @@ import { isFilled } from '../table/tableColumns';
 /** The time of a row that has only a date. It keeps that date in most other time zones. */
 const NOON_MS = 12 * MS_PER_HOUR;
 
-export interface ReferenceTime {
+export interface RowDateTime {
   referenceAt: number;
   /** Null if the row has only a date. */
   time: TimeOfDay | null;
@@ -30,12 +30,12 @@ export function findHeaderUtcOffset(header: string): number | null {
   return zoneText === undefined ? null : parseUtcOffset(zoneText);
 }
 
-export function readReferenceTime(
+export function readDateTimeCells(
   cells: { date: string; time: string },
   { dateOrder, headerUtcOffsetMinutes }: DateFormat,
   { timeZone, now }: ImportContext,
   { reportSkipped }: RowReporter,
-): ReferenceTime | null {
+): RowDateTime | null {
   const date = parseDateTime(cells.date, dateOrder);
   if (date === null) {
     return reportSkipped(describeUnreadableDate(cells.date));
