@@ -13,7 +13,7 @@ interface ScreenProps {
   dialog?: ReactNode;
 }
 
-/** The root of every screen. It hides whatever is covered from screen readers. */
+/** The root of every stack screen. It hides whatever is covered from screen readers. */
 export function Screen({ children, sheet, dialog }: ScreenProps): ReactNode {
   const styles = useStyles();
   return (
